@@ -1,0 +1,5 @@
+export class EngineClosedError extends Error {
+  constructor() {
+    super('The audio engine is closed');
+  }
+}
