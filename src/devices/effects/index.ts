@@ -1,0 +1,3 @@
+import type { DeviceSpec } from '../types';
+
+export const EFFECTS: DeviceSpec[] = [];
