@@ -1,0 +1,3 @@
+import type { DataRecipes } from './types';
+
+export const SAMPLER_RECIPES: DataRecipes = {};

@@ -1,0 +1,3 @@
+import type { DataRecipes } from './types';
+
+export const SYNTH_RECIPES: DataRecipes = {};
