@@ -1,0 +1,3 @@
+import type { FactoryDrumSet } from './types';
+
+export const FACTORY_DRUM_SETS: FactoryDrumSet[] = [];

@@ -1,0 +1,3 @@
+import type { FactoryEffect } from './types';
+
+export const FACTORY_EFFECTS: FactoryEffect[] = [];

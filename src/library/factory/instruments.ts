@@ -1,0 +1,3 @@
+import type { FactoryInstrument } from './types';
+
+export const FACTORY_INSTRUMENTS: FactoryInstrument[] = [];

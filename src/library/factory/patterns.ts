@@ -1,0 +1,3 @@
+import type { FactoryPattern } from './types';
+
+export const FACTORY_PATTERNS: FactoryPattern[] = [];

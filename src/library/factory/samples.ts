@@ -1,0 +1,3 @@
+import type { FactorySample } from './types';
+
+export const FACTORY_SAMPLES: FactorySample[] = [];
