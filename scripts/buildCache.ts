@@ -72,3 +72,19 @@ export async function cached(name: string, make: (output: string) => Promise<voi
     return entry;
   });
 }
+
+/** Runs `make` unless `output`, a file or folder of the project, was last made from the same content of `inputs`. */
+export async function whenStale(output: string, inputs: string[], make: () => Promise<void> | void): Promise<void> {
+  const stamp = path.join(ROOT, 'build/stamps', output.replaceAll('/', '-'));
+  const hash = hashOf([], inputs);
+  const isFresh = () =>
+    existsSync(path.join(ROOT, output)) && existsSync(stamp) && readFileSync(stamp, 'utf8') === hash;
+  if (isFresh()) return;
+  await withLock(`stamp-${hashOf([stamp])}`, async () => {
+    if (isFresh()) return;
+    rmSync(stamp, { force: true });
+    await make();
+    mkdirSync(path.dirname(stamp), { recursive: true });
+    writeFileSync(stamp, hash);
+  });
+}

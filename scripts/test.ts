@@ -2,6 +2,7 @@
 import path from 'node:path';
 
 import { buildEngine, chosenBuild } from './engine/buildEngine';
+import { generateAll } from './generated';
 import { filesUnder, ROOT } from './paths';
 import { runProgram } from './programs';
 import { runScript } from './runScript';
@@ -21,6 +22,7 @@ runScript(async () => {
   if (tests.length === 0) throw new Error(`No tests in ${places.join(', ')}`);
 
   await buildEngine(chosenBuild());
+  await generateAll();
   const nodeArgs = ['--import', 'tsx', '--test', '--test-reporter=spec', ...options];
   await runProgram(process.execPath, [...nodeArgs, ...tests], { stdio: 'inherit' });
 });

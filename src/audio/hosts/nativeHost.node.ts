@@ -1,3 +1,5 @@
+import { SAMPLE_RATE } from '@/src/music/time';
+
 import type { EngineHost, LiveLink } from '../engineHost';
 import { Request, spawnEngine } from './engineProcess.node';
 
@@ -37,8 +39,6 @@ export interface NativeHost extends EngineHost {
   openLive(options: { bufferFrames: number }): Promise<NativeLink>;
   openOffline(options?: { threads?: number }): Promise<NativeLink>;
 }
-
-const SAMPLE_RATE = 48_000;
 
 function openLink(program: string, threads: number, device?: SimulatedDevice): NativeLink {
   const engine = spawnEngine(program, threads);

@@ -9,6 +9,20 @@ interface EngineExports {
   gb_process(engine: number, left: number, right: number, frames: number, heardAtMicros: number): void;
 }
 
+/** Between calls, all of an engine's state is in its memory. */
+export interface EngineSnapshot {
+  memory: ArrayBuffer;
+  engine: number;
+}
+
+export interface WasmEngineOptions {
+  /** Claimed at the start, so that the memory does not have to grow during playback. */
+  reservedBytes?: number;
+  snapshot?: EngineSnapshot;
+}
+
+const PAGE_BYTES = 65_536;
+
 /** Room for a chunk of a file and the commands around it, so that ordinary calls allocate nothing. */
 const USUAL_CALL_BYTES = 512 * 1024;
 
@@ -34,12 +48,25 @@ export class WasmEngine {
   private outputRight = new Float32Array(0);
   private outputFrames = 0;
 
-  /** `reservedBytes` of memory are claimed now, so that the memory does not have to grow during playback. */
-  constructor(module: WebAssembly.Module, reservedBytes = 0) {
+  constructor(module: WebAssembly.Module, { reservedBytes = 0, snapshot }: WasmEngineOptions = {}) {
     this.wasm = new WebAssembly.Instance(module, refusedImports(module)).exports as unknown as EngineExports;
-    this.wasm._initialize();
-    this.wasm.free(this.allocate(reservedBytes + 1));
-    this.engine = this.wasm.gb_create(1);
+    const { memory } = this.wasm;
+    if (snapshot) {
+      memory.grow((snapshot.memory.byteLength - memory.buffer.byteLength) / PAGE_BYTES);
+      new Uint8Array(memory.buffer).set(new Uint8Array(snapshot.memory));
+      this.engine = snapshot.engine;
+    } else {
+      this.wasm._initialize();
+      this.wasm.free(this.allocate(reservedBytes + 1));
+      this.engine = this.wasm.gb_create(1);
+    }
+  }
+
+  /** Ends this engine, and gives what another thread needs to carry on from the same frame. */
+  handOver(): EngineSnapshot {
+    this.wasm.free(this.commands);
+    this.wasm.free(this.output);
+    return { memory: this.wasm.memory.buffer.slice(0), engine: this.engine };
   }
 
   call(commands: Uint8Array): Uint8Array<ArrayBuffer> {
