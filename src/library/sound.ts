@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '@/src/music/limits';
+import { FLAT_EQ } from '@/src/project/create';
 import { audioPathsOf } from '@/src/project/lookup';
 import {
   clipSchema,
@@ -14,14 +15,15 @@ import {
   type Layer,
 } from '@/src/project/schema';
 
-type Placed = { id: string; presetRef: string; presetStamp?: unknown };
+type Placed = { id: string; presetRef: string; presetStamp?: unknown; chainLink?: unknown };
 
 /** A device as a preset holds it: without its identity in a project, or the link to the preset that it came from. */
 export type Unplaced<Device extends Placed> = Omit<Device, keyof Placed>;
 export type LayerSound = Unplaced<Layer>;
 export type SlotSound = Unplaced<EffectSlot>;
 
-export function unplaced<Device extends Placed>({ id, presetRef, presetStamp, ...sound }: Device): Unplaced<Device> {
+export function unplaced<Device extends Placed>(device: Device): Unplaced<Device> {
+  const { id, presetRef, presetStamp, chainLink, ...sound } = device;
   return sound;
 }
 
@@ -103,4 +105,21 @@ export function kindOf(data: PresetData): PresetKind {
 
 export function audioOfSound(data: PresetData): string[] {
   return layersOf(data).flatMap((layer) => audioPathsOf(layer as Layer));
+}
+
+export function partOf(data: PresetData): PartSound {
+  if (data.form === 'part') return data.part;
+  return { layers: layersOf(data), inserts: [], noteEffects: [], eq: { ...FLAT_EQ } };
+}
+
+/** A part that is just one layer is that layer, and a chain of one active effect is that effect. */
+export function simplest(data: PresetData): PresetData {
+  if (data.form === 'chain') {
+    const [slot, ...others] = data.slots;
+    return slot && !slot.bypass && others.length === 0 ? { form: 'slot', slot } : data;
+  }
+  if (data.form !== 'part') return data;
+  const { layers, inserts, noteEffects, eq, tuning } = data.part;
+  const isPlain = inserts.length + noteEffects.length === 0 && !tuning && !eq.low && !eq.mid && !eq.high;
+  return layers[0] && layers.length === 1 && isPlain ? { form: 'layer', layer: layers[0] } : data;
 }

@@ -2,8 +2,7 @@ import { z } from 'zod';
 
 import { nameSchema } from './basics';
 
-/** Where a layer, a slot, a part or a chain was loaded from. It never affects the sound. */
-export const presetLinkFields = {
+const linkSchema = z.object({
   /** The preset's id, or empty. */
   presetRef: z.string().max(64),
   presetStamp: z
@@ -14,4 +13,12 @@ export const presetLinkFields = {
       digest: z.string(),
     })
     .optional(),
+});
+export type PresetLink = z.infer<typeof linkSchema>;
+
+/** Where a layer, a slot, a part or a pattern was loaded from. It never affects the sound. */
+export const presetLinkFields = {
+  ...linkSchema.shape,
+  /** The same for its chain of effects, if it has one. */
+  chainLink: linkSchema.optional(),
 };
