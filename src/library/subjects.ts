@@ -1,5 +1,6 @@
 import { allSlots } from '@/src/project/lookup';
-import type { EffectSlot, Layer, PresetLink, Project, Track } from '@/src/project/schema';
+import type { EffectSlot, Layer, Project, Track } from '@/src/project/schema';
+import type { PresetLink } from '@/src/project/schema/presetLink';
 
 import { digestOf } from './digest';
 import {
