@@ -1,5 +1,5 @@
-import { levelParam, type DeviceSpec } from '../types';
-import { dbParam, hzParam } from './effectParams';
+import { amountParam, levelParam, type DeviceSpec } from '../types';
+import { choiceParam, dbParam, divisionParam, hzParam, toggleParam } from './effectParams';
 
 export const EQ: DeviceSpec = {
   type: 'eq',
@@ -23,4 +23,34 @@ export const KILL_EQ: DeviceSpec = {
   role: 'effect',
   hidden: true,
   params: { low: levelParam('Low'), mid: levelParam('Mid'), high: levelParam('High') },
+};
+
+export const FILTER: DeviceSpec = {
+  type: 'filter',
+  name: 'Filter',
+  role: 'effect',
+  params: {
+    mode: choiceParam(
+      'Type',
+      { lowPass: 'Low-pass', highPass: 'High-pass', bandPass: 'Band-pass', notch: 'Notch' },
+      'lowPass',
+    ),
+    cutoff: hzParam('Cutoff', 20, 20_000, 2000),
+    resonance: amountParam('Resonance', 0.2),
+    steep: toggleParam('24 dB slope', false),
+    sweep: amountParam('Sweep', 0),
+    rate: divisionParam('Sweep rate', 'half'),
+  },
+  xy: { x: 'cutoff', y: 'resonance' },
+};
+
+export const DJ_FILTER: DeviceSpec = {
+  type: 'djFilter',
+  name: 'DJ filter',
+  role: 'effect',
+  params: {
+    sweep: { kind: 'number', label: 'Sweep', min: -1, max: 1, default: 0, unit: '%', detent: 0 },
+    resonance: amountParam('Resonance', 0.3),
+  },
+  xy: { x: 'sweep', y: 'resonance' },
 };

@@ -1,5 +1,13 @@
 import { amountParam, type DeviceSpec } from '../types';
-import { divisionParam, feedbackParam, secondsParam, toggleParam, toneParams } from './effectParams';
+import {
+  choiceParam,
+  divisionParam,
+  feedbackParam,
+  hzParam,
+  secondsParam,
+  toggleParam,
+  toneParams,
+} from './effectParams';
 
 function levels(wet: number) {
   return { wet: amountParam('Wet', wet), dry: amountParam('Dry', 1) };
@@ -35,4 +43,22 @@ export const REVERB: DeviceSpec = {
     ...levels(0.3),
   },
   xy: { x: 'decay', y: 'wet' },
+};
+
+export const SHIMMER: DeviceSpec = {
+  type: 'shimmer',
+  name: 'Shimmer',
+  role: 'effect',
+  params: {
+    shimmer: amountParam('Shimmer', 0.6),
+    interval: choiceParam(
+      'Interval',
+      { octaveDown: 'Octave down', fifth: 'Fifth', octave: 'Octave', twelfth: 'Octave + fifth' },
+      'octave',
+    ),
+    decay: secondsParam('Decay', 1, 20, 5),
+    tone: hzParam('Tone', 1000, 7000, 4000),
+    ...levels(0.35),
+  },
+  xy: { x: 'shimmer', y: 'wet' },
 };
