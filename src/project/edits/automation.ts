@@ -58,12 +58,17 @@ export function withCurve(project: Project, target: string, range: TickRange, cu
   return withLane(project, target, { points: splicedCurve(curveOf(project, target), range, curve) });
 }
 
-/** A control's successive positions as a thinned curve. Switches and choices never glide. */
-export function curveOfMoves(moves: Curve, glides: boolean): Curve {
+/** Switches and choices jump from one position to the next. */
+export function glides(project: Project, target: string): boolean {
+  return resolveTarget(project, target)?.spec.kind === 'number';
+}
+
+/** A control's successive positions as a thinned curve. */
+export function curveOfMoves(moves: Curve, sweeps: boolean): Curve {
   const lastOfEachTick = moves.filter((move, index) => moves[index + 1]?.tick !== move.tick);
   const points = lastOfEachTick.flatMap((move, index) => {
     const previous = lastOfEachTick[index - 1];
-    const stoodStill = previous && (!glides || move.tick - previous.tick > SWEEP_GAP_TICKS);
+    const stoodStill = previous && (!sweeps || move.tick - previous.tick > SWEEP_GAP_TICKS);
     return stoodStill && previous.value !== move.value ? [{ tick: move.tick, value: previous.value }, move] : [move];
   });
   return thinnedCurve(points, INAUDIBLE);
