@@ -49,6 +49,8 @@ export interface RenderResult {
 export interface EngineListener {
   status?(status: EngineStatus): void;
   event?(event: EngineEvent): void;
+  /** A performance call has been made, so the status is about to change. */
+  performed?(): void;
   /** Missing audio, or a failure that users should hear of. */
   problem?(error: Error): void;
   output?(state: OutputState, cause?: string): void;
@@ -60,6 +62,9 @@ export interface AudioEngine {
   load(project: Project | null): void;
   /** Resolves when everything sent so far has arrived, audio files included. */
   settled(): Promise<void>;
+
+  /** Layers of these catalog types stay silent, here and in renders. */
+  setUnavailable(deviceTypes: string[]): void;
 
   start(options: StartOptions): void;
   stop(): void;

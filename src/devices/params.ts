@@ -55,6 +55,12 @@ export function engineValue(spec: ParamSpec, value: ParamValue): number {
   return spec.kind === 'choice' ? spec.options.findIndex((option) => option.key === value) : Number(value);
 }
 
+/** The inverse of `engineValue`. */
+export function valueOfEngine(spec: ParamSpec, number: number): ParamValue {
+  if (spec.kind === 'choice') return spec.options[Math.round(number)]?.key ?? spec.default;
+  return spec.kind === 'toggle' ? number >= 0.5 : number;
+}
+
 /** The value at a control's position, 0 to 1. */
 export function valueAt(spec: ParamSpec, position: number): ParamValue {
   'worklet';

@@ -12,6 +12,8 @@ export interface ParamOwner {
   values: ParamValues;
   /** Where users find it, such as “Bass · Delay”. */
   title: string;
+  /** The track, bus or pattern that holds it. */
+  holderId?: string;
   trackId?: string;
   layer?: Layer;
   slot?: EffectSlot;
@@ -32,7 +34,7 @@ export function targetOf(ownerId: string, key: string): string {
 
 export const CROSSFADER_TARGET = targetOf(MIX_OWNER, 'crossfader');
 
-function splitTarget(target: string): [ownerId: string, key: string] {
+export function splitTarget(target: string): [ownerId: string, key: string] {
   const slash = target.indexOf('/');
   return [target.slice(0, slash), target.slice(slash + 1)];
 }
@@ -42,17 +44,18 @@ function owner(id: string, type: string, values: ParamValues, place: string, mor
   return spec ? [{ id, spec, values, title: `${place} · ${spec.name}`, ...more }] : [];
 }
 
-function slotOwners(slots: EffectSlot[], place: string, trackId?: string): ParamOwner[] {
-  return slots.flatMap((slot) => owner(slot.id, slot.type, slot.params, place, { slot, trackId }));
+function slotOwners(slots: EffectSlot[], place: string, more: Partial<ParamOwner>): ParamOwner[] {
+  return slots.flatMap((slot) => owner(slot.id, slot.type, slot.params, place, { slot, ...more }));
 }
 
 const trackOwners = memoized((track: Track): ParamOwner[] => {
   const { id: trackId, name, volume, pan, mute, solo, sends } = track;
+  const onTrack = { trackId, holderId: trackId };
   return [
-    ...owner(trackId, 'strip', { volume, pan, mute, solo, send1: sends[0], send2: sends[1] }, name, { trackId }),
-    ...track.layers.flatMap((layer) => owner(layer.id, layer.device, layer.params, name, { layer, trackId })),
-    ...slotOwners([...track.noteEffects, ...track.inserts], name, trackId),
-    ...owner(eqOwnerId(trackId), 'eq', track.eq, name, { trackId }),
+    ...owner(trackId, 'strip', { volume, pan, mute, solo, send1: sends[0], send2: sends[1] }, name, onTrack),
+    ...track.layers.flatMap((layer) => owner(layer.id, layer.device, layer.params, name, { layer, ...onTrack })),
+    ...slotOwners([...track.noteEffects, ...track.inserts], name, onTrack),
+    ...owner(eqOwnerId(trackId), 'eq', track.eq, name, onTrack),
   ];
 });
 
@@ -62,9 +65,9 @@ export const paramOwners = memoized((project: Project): ReadonlyMap<string, Para
     ...project.tracks.flatMap(trackOwners),
     ...project.buses.flatMap(({ id, index, returnLevel, slots }) => [
       ...owner(id, 'bus', { returnLevel }, `Bus ${index + 1}`),
-      ...slotOwners(slots, `Bus ${index + 1}`),
+      ...slotOwners(slots, `Bus ${index + 1}`, { holderId: id }),
     ]),
-    ...project.patterns.flatMap((pattern) => slotOwners(pattern.mfx, pattern.name)),
+    ...project.patterns.flatMap((pattern) => slotOwners(pattern.mfx, pattern.name, { holderId: pattern.id })),
     ...owner(KILL_EQ_OWNERS[0], 'killEq', project.killEq[0], 'Deck A'),
     ...owner(KILL_EQ_OWNERS[1], 'killEq', project.killEq[1], 'Deck B'),
     ...owner(MIX_OWNER, 'mix', { crossfader: project.crossfader }, 'Master'),

@@ -43,6 +43,11 @@ export interface FileStore {
   freeBytes(): Promise<number>;
   /** Removes the drafts that an earlier run left behind. */
   clearAbandonedDrafts(): Promise<void>;
+  /**
+   * For a platform that can be closed in the middle of a write: keeps the text at once, to be written when the app
+   * next starts. Gives the way to call that off, or nothing if there is no room.
+   */
+  writeOnNextStart?(path: string, text: string): (() => void) | undefined;
 }
 
 export class StorageFullError extends Error {

@@ -43,6 +43,8 @@ export const EVENT_TYPES = [
   'jumped',
   'clipStarted',
   'clipStopped',
+  'songClipStarted',
+  'songClipStopped',
   'patternStarted',
   'note',
   'liveNote',
