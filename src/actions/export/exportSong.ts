@@ -96,9 +96,12 @@ export async function exportSong(app: App, project: Project, options: ExportOpti
   return runJob(app, job, project, options, plan);
 }
 
+export function shareExport(app: App, job: ExportJob): Promise<void> {
+  return app.platform.share(job.outputPaths);
+}
+
 export async function exportAndShare(app: App, options: ExportOptions): Promise<void> {
-  const { outputPaths } = await exportSong(app, app.document.project, options);
-  await app.platform.share(outputPaths);
+  await shareExport(app, await exportSong(app, app.document.project, options));
 }
 
 export function cancelExport(app: App): void {
