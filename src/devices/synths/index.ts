@@ -1,3 +1,4 @@
 import type { DeviceSpec } from '../types';
+import { SYNTH } from './synth';
 
-export const SYNTHS: DeviceSpec[] = [];
+export const SYNTHS: DeviceSpec[] = [SYNTH];
