@@ -1,5 +1,5 @@
 import { programOf, type Program } from '@/src/devices/synths/programs';
-import { WAVE_LAYOUT, type Spectrum } from '@/src/devices/synths/waves';
+import { additiveSpectrum, drawnCycle, WAVE_LAYOUT, type Additive, type Drawn } from '@/src/devices/synths/waves';
 import { SAMPLE_RATE } from '@/src/music/time';
 import type { Layer } from '@/src/project/schema';
 
@@ -11,9 +11,20 @@ function wavesAsset(key: string, count: number, fill: AssetRequest['fill']): Ass
   return { key, channels: 1, frames: count * WAVE_LAYOUT.waveFloats, sampleRate: SAMPLE_RATE, fill };
 }
 
-function spectraAsset(key: string, count: number, spectrumAt: (wave: number) => Spectrum): AssetRequest {
+function recipeAsset(key: string, count: number, waveAt: (index: number) => Drawn | Additive): AssetRequest {
   return wavesAsset(key, count, async ({ asset, send }) => {
-    for (let wave = 0; wave < count; wave++) await send({ op: 'buildWave', asset, wave, ...spectrumAt(wave) });
+    for (let wave = 0; wave < count; wave++) {
+      const recipe = waveAt(wave);
+      if ('level' in recipe) {
+        await send({ op: 'buildWave', asset, wave, ...additiveSpectrum(recipe) });
+      } else {
+        const startFrame = wave * WAVE_LAYOUT.waveFloats;
+        await send(
+          { op: 'writeAssetFloats', asset, channel: 0, startFrame, samples: drawnCycle(recipe) },
+          { op: 'bandLimitWave', asset, wave },
+        );
+      }
+    }
   });
 }
 
@@ -24,11 +35,11 @@ function synthRecipe({ params }: Layer): DataRecipe {
     key: programs.map(({ key }) => key).join(' '),
     async prepare() {
       const assets: AssetRequest[] = [];
-      const describe = (program: Program) => {
-        const saws = 'saws' in program ? program.saws : [];
+      const describe = ({ key, wave }: Program) => {
+        const saws = 'saws' in wave ? wave.saws : [];
         const pairs = Array.from({ length: SAWS_PER_OSCILLATOR }, (_, i) => [saws[i]?.shift ?? 0, saws[i]?.gain ?? 0]);
-        if ('saws' in program) return [...pairs.flat(), -1];
-        assets.push(spectraAsset(`program:${program.key}`, 1, program.spectrum));
+        if ('saws' in wave) return [...pairs.flat(), -1];
+        assets.push(recipeAsset(`program:${key}`, 1, () => wave));
         return [...pairs.flat(), assets.length - 1];
       };
       return { table: programs.flatMap(describe), assets };

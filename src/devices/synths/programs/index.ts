@@ -1,31 +1,23 @@
-import { levelled, spectrumOfLevels, type Saw, type Spectrum } from '../waves';
+import { ACOUSTIC_PROGRAMS } from './acoustic';
+import { ANALOG_PROGRAMS, DIGITAL_PROGRAMS } from './electronic';
+import type { Program } from './family';
 
-export type Program = { key: string; name: string; family: string } & ({ saws: Saw[] } | { spectrum(): Spectrum });
+export type { Program };
 
-const family = 'Classic';
+/** Recipes only: a program's wave is worked out when something plays or draws it. */
+export const PROGRAMS: readonly Program[] = [...ANALOG_PROGRAMS, ...ACOUSTIC_PROGRAMS, ...DIGITAL_PROGRAMS];
 
-export const PROGRAMS: readonly Program[] = [
-  { key: 'saw', name: 'Saw', family, saws: [{ shift: 0, gain: 1 }] },
-  {
-    key: 'square',
-    name: 'Square',
-    family,
-    saws: [
-      { shift: 0, gain: 0.6 },
-      { shift: 0.5, gain: -0.6 },
-    ],
-  },
-  { key: 'sine', name: 'Sine', family, spectrum: () => levelled(spectrumOfLevels((h) => Number(h === 1))) },
-  {
-    key: 'triangle',
-    name: 'Triangle',
-    family,
-    spectrum: () => levelled(spectrumOfLevels((h) => Math.sin((h * Math.PI) / 2) / h ** 2)),
-  },
-];
+export const PROGRAM_FAMILIES = [...new Set(PROGRAMS.map(({ family }) => family))];
 
 const BY_KEY = new Map(PROGRAMS.map((program) => [program.key, program]));
 
+/** The sawtooth, for a layer that names none. */
 export function programOf(key: unknown): Program {
   return BY_KEY.get(String(key)) ?? PROGRAMS[0]!;
+}
+
+/** The programs whose name or family holds every word of the query. */
+export function findPrograms(query: string): Program[] {
+  const words = query.toLowerCase().split(/\s+/);
+  return PROGRAMS.filter(({ name, family }) => words.every((word) => `${name} ${family}`.toLowerCase().includes(word)));
 }
