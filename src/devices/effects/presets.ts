@@ -93,7 +93,7 @@ const PRESETS: Record<string, Record<string, [name: string, params: ParamValues]
   compressor: {
     glue: ['Glue', { threshold: -18, ratio: 2, attack: 0.02, release: 0.2, makeup: 2 }],
     punch: ['Punch', { threshold: -24, attack: 0.03, release: 0.08, makeup: 4 }],
-    pump: ['Pump', { key: 'track1', threshold: -28, ratio: 6, attack: 0.001, release: 0.1 }],
+    pump: ['Pump', { key: 'track1', threshold: -24, ratio: 6, attack: 0.001, release: 0.1 }],
   },
   gate: {
     clean: ['Clean up', { threshold: -48, release: 0.2 }],
