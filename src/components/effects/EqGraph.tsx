@@ -1,25 +1,19 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedProps, useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedProps, useDerivedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { haptics, Label, stepping } from '@/src/components/controls';
-import { draggedValue, ValueDrag } from '@/src/components/controls/valueDrag';
-import { useParam, type Param } from '@/src/components/params/useParam';
-import { formatValue, positionOf, valueAt } from '@/src/devices/params';
+import { Label } from '@/src/components/controls';
+import { ParamReadout } from '@/src/components/params/ParamReadout';
+import { useParam } from '@/src/components/params/useParam';
 import { useColors } from '@/src/hooks/useColors';
-import { useSize, type Size } from '@/src/hooks/useSize';
-import { clamp } from '@/src/music/units';
-import { newId } from '@/src/project/ids';
+import { useSize } from '@/src/hooks/useSize';
 import { targetOf } from '@/src/project/targets';
-import { inkOn, withAlpha } from '@/src/theme/color';
-import { THUMB_SHADOW, TOUCH_TARGET } from '@/src/theme/metrics';
+import { withAlpha } from '@/src/theme/color';
 
-import { curvePath, eqAt, gridPath, HZ_MARKS, INSET, xOfHz, yOfPosition } from './eqDrawing';
+import { BandHandle } from './BandHandle';
+import { curvePath, eqAt, gridPath, HZ_MARKS, xOfHz } from './eqDrawing';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
-const FLAT = 0.5;
 
 interface EqGraphProps {
   /** An EQ slot's id, or `eqOwnerId(trackId)`. */
@@ -80,6 +74,14 @@ export function EqGraph({ ownerId, color, height = 168 }: EqGraphProps) {
               {label}
             </Label>
           ))}
+          <View className="absolute inset-x-2 top-1.5 flex-row justify-between">
+            <ParamReadout param={low} caption={(value) => `Low ${value}`} style={styles.fromLeft} />
+            <View className="flex-row gap-1">
+              <ParamReadout param={mid} style={{ ...styles.fromRight, width: 52 }} />
+              <ParamReadout param={midFreq} caption={(value) => `at ${value}`} style={{ width: 64 }} />
+            </View>
+            <ParamReadout param={high} caption={(value) => `High ${value}`} style={styles.fromRight} />
+          </View>
           <BandHandle letter="L" gain={low} frequency={lowFreq} hzFactor={0.4} size={size} color={tint} />
           <BandHandle letter="H" gain={high} frequency={highFreq} hzFactor={2} size={size} color={tint} />
           <BandHandle letter="M" gain={mid} frequency={midFreq} hzFactor={1} size={size} color={tint} />
@@ -89,83 +91,4 @@ export function EqGraph({ ownerId, color, height = 168 }: EqGraphProps) {
   );
 }
 
-interface BandHandleProps {
-  letter: string;
-  gain: Param;
-  frequency: Param;
-  /** A shelf's handle sits beyond its corner, where the curve has levelled out, and moves only up and down. */
-  hzFactor: number;
-  size: Size;
-  color: string;
-}
-
-function BandHandle({ letter, gain, frequency, hzFactor, size, color }: BandHandleProps) {
-  const [{ across, up }] = useState(() => ({ across: new ValueDrag(), up: new ValueDrag() }));
-  const sweeps = hzFactor === 1;
-  const { heard: heardGain, spec, value } = gain;
-  const { heard: heardFrequency, spec: frequencySpec } = frequency;
-  const place = useAnimatedStyle(() => {
-    const hz = frequencySpec ? Number(valueAt(frequencySpec, heardFrequency.get())) * hzFactor : 1000;
-    const x = clamp(xOfHz(hz, size.width), INSET, size.width - INSET);
-    return { transform: [{ translateX: x }, { translateY: yOfPosition(heardGain.get(), size.height) }] };
-  });
-  if (!spec || value === undefined) return null;
-
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(1)
-    .onStart(() => {
-      across.begin(heardFrequency.get());
-      up.begin(heardGain.get());
-    })
-    .onUpdate(({ translationX, translationY }) => {
-      if (up.moveTo(draggedValue(up.start, -translationY, size.height - 2 * INSET, [FLAT]))) {
-        gain.move(up.value);
-        if (up.value === FLAT) haptics.detent();
-      }
-      if (sweeps && across.moveTo(draggedValue(across.start, translationX, size.width))) frequency.move(across.value);
-    })
-    .onEnd(() => {
-      const gesture = newId();
-      gain.commit(up.end(), gesture);
-      if (sweeps) frequency.commit(across.end(), gesture);
-    });
-  const doubleTap = Gesture.Tap()
-    .runOnJS(true)
-    .numberOfTaps(2)
-    .onStart(() => gain.commit(FLAT));
-
-  return (
-    <GestureDetector gesture={Gesture.Race(pan, doubleTap)}>
-      <Animated.View
-        {...stepping((steps) => gain.commit(positionOf(spec, Math.round(Number(value)) + steps)))}
-        testID={`eq-handle-${spec.label.toLowerCase()}`}
-        aria-label={`${spec.label} band`}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(100 * positionOf(spec, value))}
-        aria-valuetext={formatValue(spec, value)}
-        style={[styles.target, place]}
-      >
-        <View style={[styles.disc, { backgroundColor: color }]}>
-          <Label variant="tool" weight="semibold" color={inkOn(color)}>
-            {letter}
-          </Label>
-        </View>
-      </Animated.View>
-    </GestureDetector>
-  );
-}
-
-const centred = { alignItems: 'center', justifyContent: 'center' } as const;
-const styles = StyleSheet.create({
-  target: {
-    ...centred,
-    position: 'absolute',
-    left: -TOUCH_TARGET / 2,
-    top: -TOUCH_TARGET / 2,
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-  },
-  disc: { ...centred, width: 26, height: 26, borderRadius: 13, boxShadow: THUMB_SHADOW },
-});
+const styles = StyleSheet.create({ fromLeft: { width: 80 }, fromRight: { width: 80, textAlign: 'right' } });
