@@ -3,6 +3,9 @@ import path from 'node:path';
 
 export const ROOT = path.resolve(__dirname, '..');
 
+/** The WAV files that ship with the app. */
+export const SOUNDS_FOLDER = 'generated/sounds';
+
 /** The files under a folder of the project, sorted, as paths from the project's root. */
 export function filesUnder(folder: string): string[] {
   if (!existsSync(path.join(ROOT, folder))) return [];

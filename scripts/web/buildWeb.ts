@@ -9,10 +9,10 @@ import { whenStale } from '../buildCache';
 import { buildWasm } from '../engine/buildEngine';
 import { runExpo } from '../expo';
 import { generateAll } from '../generated';
-import { filesUnder, ROOT } from '../paths';
+import { filesUnder, ROOT, SOUNDS_FOLDER } from '../paths';
 
 const BUNDLED_FOLDERS = ['app', 'src', 'assets', 'docs', 'modules', 'generated'];
-const NEVER_BUNDLED = /\.(test\.tsx?|node\.ts|cpp|h|mm|kt|swift)$/;
+const NEVER_BUNDLED = /\.(test\.tsx?|node\.ts|cpp|h|mm|kt|swift|wav)$/;
 
 function bundleInputs(): string[] {
   const configuration = readdirSync(ROOT).filter((name) => /\.(js|json|css)$/.test(name));
@@ -43,4 +43,7 @@ export async function buildWeb(): Promise<void> {
   // Expo makes dist/index.html from a template of the same name.
   const isCopied = (file: string) => file !== path.join(publicFolder, 'index.html');
   cpSync(publicFolder, dist, { recursive: true, filter: isCopied });
+  for (const sound of filesUnder(SOUNDS_FOLDER)) {
+    cpSync(path.join(ROOT, sound), path.join(dist, 'sounds', path.basename(sound)));
+  }
 }

@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { Platform } from '@/src/actions/platform';
 import { createDeviceHost } from '@/src/audio/hosts/deviceHost.web';
+import { createSystemMidiPort } from '@/src/midi/systemMidiPort';
 import { Refusal } from '@/src/music/refusal';
 import { createBrowserFileStore, sourceOfBlob, storedFile } from '@/src/storage/browserFileStore';
 import type { IncomingFile } from '@/src/storage/fileStore';
@@ -54,6 +55,11 @@ export function createPlatform(): Platform {
     files: createBrowserFileStore(),
     engineHost: createDeviceHost(),
     settingsStorage: AsyncStorage,
+    createMidiPort: createSystemMidiPort,
+    async openBundled(name) {
+      const response = await fetch(`/sounds/${encodeURIComponent(name)}`);
+      return response.ok ? sourceOfBlob(await response.blob()) : null;
+    },
     async pickFiles({ multiple }) {
       const { assets } = await getDocumentAsync({ multiple, base64: false });
       return (assets ?? []).map((asset) => incoming(asset.file!));

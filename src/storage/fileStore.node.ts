@@ -66,7 +66,7 @@ async function replace(from: string, to: string): Promise<void> {
   await folder.sync().finally(() => folder.close());
 }
 
-function isRunning(pid: number): boolean {
+export function isRunning(pid: number): boolean {
   try {
     return process.kill(pid, 0);
   } catch (error) {

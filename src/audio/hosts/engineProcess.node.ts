@@ -9,6 +9,7 @@ export enum Request {
   Call,
   Process,
   StartClock,
+  Simulate,
   Measure,
 }
 

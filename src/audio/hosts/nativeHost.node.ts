@@ -29,9 +29,21 @@ export interface Measurements {
   onsetMicros: Float64Array;
 }
 
+export interface Simulation {
+  frames: number;
+  bufferFrames: number;
+  /** When the first frame is heard. */
+  heardAtMicros: number;
+  clockErrorPpm?: number;
+  /** The most that the times told to the engine are out by. Measured onsets stay true. */
+  jitterMicros?: number;
+}
+
 export interface NativeLink extends LiveLink {
   /** Runs the audio callback by hand, `bufferFrames` at a time. Sanitizer builds abort if it allocates or frees. */
   process(frames: number, bufferFrames?: number): Promise<{ left: Float32Array; right: Float32Array }>;
+  /** Runs the callback as a device would, but as fast as it can. */
+  simulate(simulation: Simulation): Promise<void>;
   measure(): Promise<Measurements>;
 }
 
@@ -58,6 +70,12 @@ function openLink(program: string, threads: number, device?: SimulatedDevice): N
       const { buffer } = await engine.request(Request.Process, Float64Array.of(frames, bufferFrames));
       const samples = new Float32Array(buffer);
       return { left: samples.subarray(0, frames), right: samples.subarray(frames) };
+    },
+    async simulate({ frames, bufferFrames, heardAtMicros, clockErrorPpm = 0, jitterMicros = 0 }) {
+      await engine.request(
+        Request.Simulate,
+        Float64Array.of(bufferFrames, clockErrorPpm, heardAtMicros, frames, jitterMicros),
+      );
     },
     async measure() {
       const values = new Float64Array((await engine.request(Request.Measure)).buffer);
