@@ -54,6 +54,15 @@ test.describe('the store', () => {
     expect(await page.evaluate(() => readText(files, 'a.json'))).toBe('new');
   });
 
+  test('finishes at the next start a write that a closing page had no time for', async ({ page }) => {
+    await page.evaluate(() => writeText(files, 'a.json', 'old'));
+    await page.evaluate(() => void files.writeOnNextStart('a.json', 'rescued'));
+    await page.reload();
+    expect(await page.evaluate(() => files.clearAbandonedDrafts().then(() => readText(files, 'a.json')))).toBe(
+      'rescued',
+    );
+  });
+
   test('gives whole files while two tabs replace them', async ({ page, context }) => {
     const other = await context.newPage();
     await other.goto(url);

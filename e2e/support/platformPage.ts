@@ -11,6 +11,6 @@ Object.assign(window, {
   FILE_STORE_RULES,
   encodeCommands,
   lockForThisTab,
-  files: createBrowserFileStore(),
+  files: createBrowserFileStore(lockForThisTab),
   host: createDeviceHost(),
 });

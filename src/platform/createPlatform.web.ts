@@ -52,7 +52,7 @@ export function createPlatform(): Platform {
     throw new Refusal('Groovebox cannot run at this address', 'Browsers allow its audio only on https or localhost.');
   }
   return {
-    files: createBrowserFileStore(),
+    files: createBrowserFileStore(lockForThisTab),
     engineHost: createDeviceHost(),
     settingsStorage: AsyncStorage,
     createMidiPort: createSystemMidiPort,

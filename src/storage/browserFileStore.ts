@@ -1,5 +1,6 @@
 // The browser's store: the origin private file system, which all tabs share.
 import { type ByteSource, type FileDraft, type FileStore, StorageFullError } from './fileStore';
+import { finishRescuedWrites, type TryLock, writeOnNextStart } from './rescuedWrites';
 import { pathNames, SCRATCH_FOLDER, withoutScratch } from './storePaths';
 import { sourceOfBytes } from './wholeFiles';
 
@@ -109,7 +110,7 @@ async function openDraft(path: string): Promise<FileDraft> {
   };
 }
 
-export function createBrowserFileStore(): FileStore {
+export function createBrowserFileStore(tryLock: TryLock): FileStore {
   const tabId = crypto.randomUUID();
   let draftCount = 0;
   // Held until the tab ends, which tells other tabs that its drafts are in use.
@@ -117,7 +118,8 @@ export function createBrowserFileStore(): FileStore {
     void navigator.locks.request(DRAFTS_LOCK_PREFIX + tabId, () => new Promise(() => claimed()));
   });
 
-  return {
+  const files: FileStore = {
+    writeOnNextStart,
     move,
     remove,
     open: (path) =>
@@ -146,6 +148,8 @@ export function createBrowserFileStore(): FileStore {
       const { held = [] } = await navigator.locks.query();
       const isInUse = (draft: string) => held.some((lock) => lock.name === DRAFTS_LOCK_PREFIX + draft.split('_')[0]);
       for (const draft of drafts.filter((name) => !isInUse(name))) await remove(`${SCRATCH_FOLDER}/${draft}`);
+      await finishRescuedWrites(files, tryLock);
     },
   };
+  return files;
 }
