@@ -26,7 +26,7 @@ export function box(x: number, y: number, width: number, height: number, radius 
 }
 
 export const dot = (x: number, y: number, radius: number): string =>
-  `M${tenths(x - radius)} ${tenths(y)}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
+  `M${tenths(x - radius)} ${tenths(y)}a${radius} ${radius} 0 1 1 ${2 * radius} 0a${radius} ${radius} 0 1 1 ${-2 * radius} 0`;
 
 export const polyline = (points: readonly (readonly [x: number, y: number])[]): string =>
   points.map(([x, y], index) => `${index === 0 ? 'M' : 'L'}${tenths(x)} ${tenths(y)}`).join('');

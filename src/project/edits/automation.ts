@@ -13,6 +13,8 @@ const INAUDIBLE = 0.002;
 /** Moves closer than this are one sweep. After a longer pause, the control had been standing still. */
 const SWEEP_GAP_TICKS = 120;
 
+const TAP_TICKS = 20;
+
 export function laneOf(project: Project, target: string): AutomationLane | undefined {
   return project.automation.find((lane) => lane.target === target);
 }
@@ -72,6 +74,34 @@ export function curveOfMoves(moves: Curve, sweeps: boolean): Curve {
     return stoodStill && previous.value !== move.value ? [{ tick: move.tick, value: previous.value }, move] : [move];
   });
   return thinnedCurve(points, INAUDIBLE);
+}
+
+export interface RecordedTouch {
+  target: string;
+  moves: Curve;
+  endTick: number;
+  inGrid: boolean;
+}
+
+/**
+ * Replaces the touched range only. A tap on a switch, a choice or a typed value touches no range at all, so its value
+ * holds until the lane's next point.
+ */
+export function withTouchRecorded(project: Project, { target, moves, endTick, inGrid }: RecordedTouch): Project {
+  const [first, last] = [moves[0], moves.at(-1)];
+  if (!first || !last || storedPosition(project, target) === undefined) return project;
+  const before = curveOf(project, target);
+  const startTick = first.tick;
+  const isTap = endTick - startTick < TAP_TICKS;
+  const nextPoint = before[countBefore(before, startTick + TAP_TICKS)];
+  const range = { startTick, endTick: isTap ? (nextPoint?.tick ?? startTick + TAP_TICKS) : endTick };
+  const spliced = splicedCurve(
+    before,
+    range,
+    isTap ? levelCurve(last.value) : curveOfMoves(moves, glides(project, target)),
+  );
+  const points = isTap && !nextPoint ? spliced.filter((point) => point.tick <= startTick) : spliced;
+  return withLane(project, target, { points, ...(inGrid && { playsInGrid: true }) });
 }
 
 export function withPointAdded(points: Curve, point: AutomationPoint): AutomationPoint[] {
