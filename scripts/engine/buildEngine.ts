@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
-import path from 'node:path';
 
 import { hashOf, withLock } from '../buildCache';
+import { generateEngine } from '../generateEngine';
 import { ROOT } from '../paths';
 import { findProgram } from '../programs';
 import { compileAndLink } from './compile';
@@ -40,11 +40,7 @@ let headers: Promise<void> | undefined;
 
 /** Brings modules/engine/generated up to date, once in a process. */
 export function generateHeaders(): Promise<void> {
-  return (headers ??= withLock(`headers-${hashOf([ROOT])}`, async () => {
-    const generator = path.join(ROOT, 'scripts/generateEngine.ts');
-    // eslint-disable-next-line @typescript-eslint/no-require-imports
-    if (existsSync(generator)) require(generator).generateEngine();
-  }));
+  return (headers ??= withLock(`headers-${hashOf([ROOT])}`, async () => generateEngine()));
 }
 
 function installedWasmCompiler(): string | undefined {

@@ -15,7 +15,9 @@ export interface Recipe {
   linkFlags: string[];
 }
 
-function compileObject({ compiler, flags }: Recipe, source: string): Promise<string> {
+type Compilation = Pick<Recipe, 'compiler' | 'sources' | 'flags'>;
+
+function compileObject({ compiler, flags }: Compilation, source: string): Promise<string> {
   const inputHash = () => hashOf([compiler, ...flags], withIncludes([source]));
   const hash = inputHash();
   return cached(`${path.basename(source, '.cpp')}-${hash}.o`, async (output) => {
@@ -24,15 +26,19 @@ function compileObject({ compiler, flags }: Recipe, source: string): Promise<str
   });
 }
 
-/** Compiles what is not in the cache, on every core, and gives the path of the linked result. */
-export async function compileAndLink(recipe: Recipe): Promise<string> {
+/** Compiles what is not in the cache, on every core. */
+export async function compileObjects(recipe: Compilation): Promise<string[]> {
   const waiting = [...recipe.sources];
   const objects: string[] = [];
   const compileUntilDone = async () => {
     for (let source = waiting.pop(); source; source = waiting.pop()) objects.push(await compileObject(recipe, source));
   };
   await Promise.all(Array.from({ length: os.availableParallelism() }, compileUntilDone));
+  return objects.sort();
+}
 
-  const args = [...recipe.flags, ...objects.sort(), ...recipe.linkFlags];
+/** Gives the path of the linked result. */
+export async function compileAndLink(recipe: Recipe): Promise<string> {
+  const args = [...recipe.flags, ...(await compileObjects(recipe)), ...recipe.linkFlags];
   return cached(`${recipe.name}-${hashOf(args)}`, (output) => runProgram(recipe.compiler, [...args, '-o', output]));
 }

@@ -25,12 +25,13 @@ export function buildWithPortableClang(sources: string[], flags: string[]): Prom
   return cached(`engine-portable-${hashOf(flags, inputs)}`, async (output) => {
     console.error('Compiling the audio engine. This takes a minute or two, once.');
     const files = { ...treeOf(inputs), 'unity.cpp': sources.map((source) => `#include "${source}"\n`).join('') };
-    const { commands } = await import('@yowasp/clang');
+    const { commands, runLLVM } = await import('@yowasp/clang');
+    // Loaded apart, since `clang++` would print its progress on standard output, which is for results.
+    await runLLVM(undefined, {}, { fetchProgress: () => {} });
     const print = (bytes: Uint8Array | null) => bytes && process.stderr.write(bytes.slice());
     const result = await commands['clang++']([...flags, 'unity.cpp', '-o', 'engine.wasm'], files, {
       stdout: print,
       stderr: print,
-      fetchProgress: () => {},
     });
     writeFileSync(output, result!['engine.wasm'] as Uint8Array);
   });
