@@ -1,3 +1,30 @@
-import type { DataRecipes } from './types';
+import { FULL_DECAY_SEC, type Pad } from '@/src/project/schema/samples';
 
-export const SAMPLER_RECIPES: DataRecipes = {};
+import { sampleAsset } from '../files/sampleAsset';
+import type { AssetRequest, DataRecipe, DataRecipes } from './types';
+
+function readyRecipe(table: number[], assets: AssetRequest[]): DataRecipe {
+  return { key: JSON.stringify([table, assets.map((asset) => asset.key)]), prepare: async () => ({ table, assets }) };
+}
+
+/** A row for each pad, as `Pad` in drums.cpp. */
+function drumsRecipe(pads: Pad[]): DataRecipe {
+  const assets: AssetRequest[] = [];
+  const table = pads.flatMap((pad) => [
+    pad.sample ? assets.push(sampleAsset(pad.sample)) - 1 : -1,
+    pad.trimStart,
+    pad.trimEnd,
+    pad.gainDb,
+    pad.pan,
+    pad.tuneSemitones,
+    pad.decaySec < FULL_DECAY_SEC ? pad.decaySec : 0,
+    Number(pad.reverse),
+    Number(pad.mode === 'gate'),
+    pad.chokeGroup,
+  ]);
+  return readyRecipe(table, assets);
+}
+
+export const SAMPLER_RECIPES: DataRecipes = {
+  drums: (layer) => drumsRecipe(layer.pads ?? []),
+};

@@ -1,3 +1,12 @@
-import type { DeviceSpec } from '../types';
+import { levelParam, type DeviceSpec } from '../types';
 
-export const SAMPLERS: DeviceSpec[] = [];
+/** Its pads are in the layer's `pads`. */
+const DRUMS: DeviceSpec = {
+  type: 'drums',
+  name: 'Drum set',
+  role: 'instrument',
+  layerKind: 'sampler',
+  params: { level: levelParam('Level') },
+};
+
+export const SAMPLERS: DeviceSpec[] = [DRUMS];

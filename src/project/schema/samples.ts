@@ -4,6 +4,12 @@ import { LIMITS } from '@/src/music/limits';
 
 import { audioPathSchema, idSchema, nameSchema } from './basics';
 
+export const MAX_SLICES = 128;
+export const MIN_WARP_BPM = 20;
+export const MAX_WARP_BPM = 999;
+/** A pad with this decay plays to its end unfaded. */
+export const FULL_DECAY_SEC = 10;
+
 /** All that a sound needs to know of a sample, copied so that it outlives the library's record. */
 export const sampleRefSchema = z.object({
   /** The library record that it came from, which may be gone. */
@@ -15,8 +21,11 @@ export const sampleRefSchema = z.object({
   sampleRate: z.int().min(8000).max(192_000),
   frames: z.int().min(1),
   /** The first frame of each slice, rising. */
-  slices: z.array(z.int().min(0)).max(128),
-  warpBpm: z.number().min(20).max(999).optional(),
+  slices: z.array(z.int().min(0)).max(MAX_SLICES),
+  warpBpm: z.number().min(MIN_WARP_BPM).max(MAX_WARP_BPM).optional(),
+  /** The note and the loop that the imported file named. A new sampler layer starts from them. */
+  rootPitch: z.number().min(0).max(127).optional(),
+  loop: z.object({ startFrame: z.int().min(0), endFrame: z.int().min(1) }).optional(),
 });
 export type SampleRef = z.infer<typeof sampleRefSchema>;
 
@@ -28,8 +37,8 @@ export const padSchema = z.object({
   gainDb: z.number().min(-60).max(12),
   pan: z.number().min(-1).max(1),
   tuneSemitones: z.number().min(-24).max(24),
-  /** At its highest the sample plays to its end unfaded. */
-  decaySec: z.number().min(0.01).max(10),
+  /** How long the fall to -60 dB takes. */
+  decaySec: z.number().min(0.01).max(FULL_DECAY_SEC),
   reverse: z.boolean(),
   mode: z.enum(['oneShot', 'gate']),
   /** 0 is none. */
@@ -46,7 +55,7 @@ export const EMPTY_PAD: Pad = {
   gainDb: 0,
   pan: 0,
   tuneSemitones: 0,
-  decaySec: 10,
+  decaySec: FULL_DECAY_SEC,
   reverse: false,
   mode: 'oneShot',
   chokeGroup: 0,
