@@ -1,0 +1,106 @@
+import { createStore } from 'zustand/vanilla';
+
+import { LinkSync } from '@/src/sync/linkSync';
+import { playableTempo } from '@/src/sync/playableTempo';
+import { createSyncEngine } from '@/src/sync/syncEngine';
+import type { TempoSync, TempoSyncListener } from '@/src/sync/tempoSync';
+
+import { attempt, perApp, report, type App } from '../app';
+import { playGrid, stop } from '../transport';
+
+export const SYNC_UNAVAILABLE = 'A browser cannot reach the local network. Tempo sync needs the phone or tablet app.';
+
+const TEMPO_WITHOUT_PROJECT = 120;
+
+export interface SyncState {
+  peers: number;
+  /** Known once sync has been switched on. */
+  unavailable: boolean;
+  /** The tempo of the session, which may be a multiple of the project's. */
+  sessionTempo: number;
+}
+
+export const syncState = perApp(() =>
+  createStore<SyncState>(() => ({ peers: 0, unavailable: false, sessionTempo: TEMPO_WITHOUT_PROJECT })),
+);
+
+export function setSyncEnabled(app: App, syncEnabled: boolean): void {
+  app.settings.setState({ syncEnabled });
+}
+
+export function setSyncOffset(app: App, syncOffsetMs: number): void {
+  app.settings.setState({ syncOffsetMs });
+}
+
+function takeSessionTempo(app: App): void {
+  const tempo = playableTempo(syncState(app).getState().sessionTempo);
+  if (app.document.isOpen) app.document.amend((draft) => void (draft.tempo = tempo));
+}
+
+function followRunning(app: App, playing: boolean): void {
+  if (!app.document.isOpen) return;
+  if (playing) playGrid(app);
+  else if (app.engine.status().launch.playing) stop(app);
+  else app.engine.stop();
+}
+
+function createLinkSync(app: App, listener: TempoSyncListener): TempoSync {
+  return new LinkSync(createSyncEngine(app.engine), listener, (error) => {
+    setSyncEnabled(app, false);
+    report(app, error);
+  });
+}
+
+/** Keeps tempo sync in step with the settings and the open project. */
+export function connectTempoSync(app: App, create = createLinkSync) {
+  const state = syncState(app);
+  const sync = create(app, {
+    peers: (peers) => state.setState({ peers }),
+    tempo(sessionTempo) {
+      state.setState({ sessionTempo });
+      takeSessionTempo(app);
+    },
+    running: (playing) => void attempt(app, () => followRunning(app, playing)),
+  });
+
+  async function switchTo(enabled: boolean): Promise<void> {
+    app.platform.holdMulticast?.(enabled);
+    if (!enabled) return sync.disable();
+    const sessionTempo = app.document.store.getState().project?.tempo ?? TEMPO_WITHOUT_PROJECT;
+    state.setState({ sessionTempo });
+    state.setState({ unavailable: !(await sync.enable(sessionTempo)) });
+  }
+
+  const stopWatchingProject = app.document.store.subscribe(({ project }, before) => {
+    const { peers, sessionTempo } = state.getState();
+    if (!project || project.tempo === playableTempo(sessionTempo)) return;
+    // Opening a project must not change the tempo for everyone else. The amendment waits until it has opened.
+    if (peers > 0 && project.id !== before.project?.id) return void Promise.resolve().then(() => takeSessionTempo(app));
+    if (project.id === before.project?.id && project.tempo === before.project.tempo) return;
+    state.setState({ sessionTempo: project.tempo });
+    sync.setTempo(project.tempo);
+  });
+
+  const stopWatchingSettings = app.settings.subscribe(({ syncEnabled, syncOffsetMs }, before) => {
+    if (syncOffsetMs !== before.syncOffsetMs) sync.setOffsetMs(syncOffsetMs);
+    if (syncEnabled !== before.syncEnabled) void attempt(app, () => switchTo(syncEnabled));
+  });
+
+  sync.setOffsetMs(app.settings.getState().syncOffsetMs);
+  if (app.settings.getState().syncEnabled) void attempt(app, () => switchTo(true));
+
+  return {
+    sync,
+    close(): Promise<void> {
+      stopWatchingProject();
+      stopWatchingSettings();
+      return switchTo(false);
+    },
+  };
+}
+
+export function startTempoSync(app: App): () => void {
+  const connection = connectTempoSync(app);
+  // The engine closes in the same turn, which may cut the farewell off.
+  return () => void connection.close().catch(() => {});
+}

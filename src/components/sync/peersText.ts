@@ -1,0 +1,3 @@
+export function peersText(count: number): string {
+  return count === 1 ? '1 peer' : `${count} peers`;
+}
