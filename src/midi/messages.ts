@@ -8,7 +8,7 @@ export type MidiMessage =
 
 export const MIDI_CHANNELS = 16;
 export const MAX_DATA = 127;
-export const CC = { sustain: 64, allSoundOff: 120, allNotesOff: 123 };
+export const CC = { sustain: 64 };
 
 const STATUS = { noteOff: 0x80, note: 0x90, cc: 0xb0, bend: 0xe0 };
 const FIRST_SYSTEM = 0xf0;
