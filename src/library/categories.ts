@@ -10,3 +10,12 @@ export const PATTERN_CATEGORIES = ['Beat', 'Groove', 'Intro', 'Break', OTHER] as
 
 /** Where effect presets of several slots are filed. One of a single slot goes under its effect's name. */
 export const CHAINS = 'Chains';
+
+const EFFECT_CATEGORIES = ['Space', 'Colour', 'Movement', 'Dynamics'];
+
+/** What the save dialog offers. */
+export function categoriesFor(kind: string): readonly string[] {
+  if (kind === 'effect') return EFFECT_CATEGORIES;
+  if (kind === 'pattern') return PATTERN_CATEGORIES;
+  return kind === 'drumset' ? DRUM_SET_CATEGORIES : INSTRUMENT_CATEGORIES;
+}

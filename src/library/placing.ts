@@ -3,9 +3,10 @@ import { LIMITS } from '@/src/music/limits';
 import { Refusal } from '@/src/music/refusal';
 import { newLayer } from '@/src/project/create';
 import type { Recipe } from '@/src/project/document';
+import { chainOf, chainOfSlot, fittedToChain, forgetDevice } from '@/src/project/edits/effects';
 import { newId } from '@/src/project/ids';
-import { trackAt } from '@/src/project/lookup';
-import type { EffectSlot, Project, SampleRef, Track } from '@/src/project/schema';
+import { allSlots, trackAt } from '@/src/project/lookup';
+import type { Project, SampleRef, Track } from '@/src/project/schema';
 
 import type { LibraryEntry } from './entries';
 import { placedLayer, placedSlots, placePart, placeTuning, type NextId } from './placeDevices';
@@ -13,8 +14,6 @@ import { placePattern } from './placePattern';
 import { layersOf, partOf, slotsOf, unplaced, type PartSound, type PresetData } from './sound';
 import {
   captureSound,
-  chainOf,
-  chainOfSlot,
   layerById,
   linkSound,
   linkTo,
@@ -39,7 +38,7 @@ type Sound = { type: 'sound'; data: PresetData; source?: PresetSource };
 export type Loadable =
   Sound | { type: 'sample'; sample: SampleRef } | { type: 'tuning'; tuning: NonNullable<PartSound['tuning']> };
 
-const INSTRUMENTS: LibraryEntry['kind'][] = ['drumset', 'instrument', 'sample', 'bank', 'wavetable'];
+const INSTRUMENTS: LibraryEntry['kind'][] = ['instrument', 'drumset', 'sample', 'bank', 'wavetable'];
 
 export const KINDS_FOR: Record<Destination['type'], LibraryEntry['kind'][]> = {
   part: [...INSTRUMENTS, 'tuning'],
@@ -94,12 +93,6 @@ function placeInstrument(draft: Project, to: Destination, sound: Sound, nextId: 
   }
 }
 
-/** A return that was all wet stays so, or the dry sound would be heard twice. */
-function keepReturnWet(draft: Project, chain: EffectSlot[], replaced: EffectSlot | undefined, slot: EffectSlot): void {
-  const isWetReturn = replaced?.params.mix === 1 && draft.buses.some((bus) => bus.slots === chain);
-  if (isWetReturn && 'mix' in slot.params) slot.params = { ...slot.params, mix: 1 };
-}
-
 function placeEffects(draft: Project, to: Destination, sound: Sound, nextId: NextId): void {
   if (to.type !== 'slot' && to.type !== 'newSlot' && to.type !== 'chain') throw misfit();
   const chain = existing(to.type === 'slot' ? chainOfSlot(draft, to.slotId) : chainOf(draft, to.ownerId));
@@ -109,8 +102,8 @@ function placeEffects(draft: Project, to: Destination, sound: Sound, nextId: Nex
   const first = to.type === 'slot' ? chain.findIndex((slot) => slot.id === to.slotId) : 0;
   const replaced = { slot: chain.slice(first, first + 1), newSlot: [], chain: [...chain] }[to.type];
   const slots = placedSlots(slotsOf(sound.data), replaced, nextId);
-  if (slots[0]) keepReturnWet(draft, chain, replaced[0], slots[0]);
   chain.splice(to.type === 'newSlot' ? chain.length : first, replaced.length, ...slots);
+  for (const slot of [...slots].reverse()) slot.params = fittedToChain(draft, chain, slot, slot.params);
 
   const link = (subject: PresetSubject) =>
     setLink(draft, subject, linkFor({ ...sound, data: captureSound(draft, subject)! }));
@@ -145,10 +138,15 @@ function placeSample(draft: Project, to: Destination, sample: SampleRef, nextId:
   }
 }
 
+function deviceIds(project: Project): string[] {
+  return [...project.tracks.flatMap((track) => track.layers), ...allSlots(project)].map((device) => device.id);
+}
+
 /** The edit that copies an item into a project. It gives the same ids each time, so a sound being tried plays on. */
 export function loadRecipe(to: Destination, item: Loadable): Recipe {
   const stem = newId();
   return (draft) => {
+    const before = deviceIds(draft);
     let count = 0;
     const nextId = () => `${stem}${count++}`;
     // Recipes change what they are given in place, and the item may be loaded again.
@@ -157,5 +155,7 @@ export function loadRecipe(to: Destination, item: Loadable): Recipe {
     else if (copy.type === 'sample') placeSample(draft, to, copy.sample, nextId);
     else if (to.type === 'part') placeTuning(draft, trackAt(draft, to.trackIndex), copy.tuning, nextId);
     else throw misfit();
+    const kept = new Set(deviceIds(draft));
+    for (const id of before) if (!kept.has(id)) forgetDevice(draft, id);
   };
 }

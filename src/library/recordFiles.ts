@@ -49,10 +49,13 @@ export function writeRecord(files: FileStore, record: LibraryRecord): Promise<vo
   return writeText(files, recordPath(record), JSON.stringify(record));
 }
 
-/** The record goes last, so that a kill leaves no preview that nothing would ever remove. */
+export async function removePreview(files: FileStore, previewPath: string): Promise<void> {
+  await files.remove(previewNotePath(previewPath));
+  await files.remove(previewPath);
+}
+
 export async function removeRecord(files: FileStore, key: RecordKey): Promise<void> {
-  await files.remove(previewNotePath(previewPathOf(key)));
-  await files.remove(previewPathOf(key));
+  await removePreview(files, previewPathOf(key));
   await files.remove(recordPath(key));
 }
 
@@ -84,4 +87,15 @@ export async function listRecords(files: FileStore): Promise<RecordKey[]> {
     }
   }
   return keys;
+}
+
+/** Previews whose record is gone. */
+export async function listStrayPreviews(files: FileStore): Promise<string[]> {
+  const strays: string[] = [];
+  for (const folder of Object.keys(FOLDERS).filter((name) => name !== 'samples')) {
+    const names = new Set(await files.list(folder));
+    for (const name of names)
+      if (!names.has(name.replace(/\.(wav|preview)$/, '.json'))) strays.push(`${folder}/${name}`);
+  }
+  return strays;
 }

@@ -56,6 +56,8 @@ const sampleSchema = baseSchema.extend({
   ...sampleRefSchema.omit({ sampleId: true }).shape,
   kind: z.literal('sample'),
   durationSec: z.number().positive().max(LIMITS.sampleSeconds),
+  /** Linear. It sets the level of the preview. */
+  peak: z.number().min(0),
 });
 export type Sample = z.infer<typeof sampleSchema>;
 
@@ -105,8 +107,9 @@ export function newRecordFields(name: string, id = newId()): z.infer<typeof base
   return { version: RECORD_VERSION, id, name, tags: [], createdAt: now, updatedAt: now };
 }
 
-export function newSample({ sampleId, ...audio }: SampleRef): Sample {
-  return { ...newRecordFields(audio.name), ...audio, kind: 'sample', durationSec: audio.frames / audio.sampleRate };
+export function newSample({ sampleId, ...audio }: SampleRef, peak: number): Sample {
+  const durationSec = audio.frames / audio.sampleRate;
+  return { ...newRecordFields(audio.name), ...audio, kind: 'sample', durationSec, peak };
 }
 
 export function sampleRefOf(sample: Sample): SampleRef {

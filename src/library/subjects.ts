@@ -1,5 +1,6 @@
+import { chainOf, slotById } from '@/src/project/edits/effects';
 import { allSlots } from '@/src/project/lookup';
-import type { EffectSlot, Layer, Project, Track } from '@/src/project/schema';
+import type { Layer, Project, Track } from '@/src/project/schema';
 import type { PresetLink } from '@/src/project/schema/presetLink';
 
 import { digestOf } from './digest';
@@ -36,20 +37,6 @@ function chainOwner({ tracks, buses, patterns }: Project, ownerId: string) {
   return [...tracks, ...buses, ...patterns].find((owner) => owner.id === ownerId);
 }
 
-export function chainOf(project: Project, ownerId: string): EffectSlot[] | undefined {
-  const owner = chainOwner(project, ownerId);
-  return owner && ('inserts' in owner ? owner.inserts : 'slots' in owner ? owner.slots : owner.mfx);
-}
-
-export function chainOfSlot({ tracks, buses, patterns }: Project, slotId: string): EffectSlot[] | undefined {
-  const chains = [
-    ...tracks.flatMap((track) => [track.inserts, track.noteEffects]),
-    ...buses.map((bus) => bus.slots),
-    ...patterns.map((pattern) => pattern.mfx),
-  ];
-  return chains.find((chain) => chain.some((slot) => slot.id === slotId));
-}
-
 export function linkOf(project: Project, subject: PresetSubject): PresetLink | undefined {
   switch (subject.type) {
     case 'layer':
@@ -57,7 +44,7 @@ export function linkOf(project: Project, subject: PresetSubject): PresetLink | u
     case 'part':
       return project.tracks[subject.trackIndex];
     case 'slot':
-      return allSlots(project).find((slot) => slot.id === subject.slotId);
+      return slotById(project, subject.slotId);
     case 'pattern':
       return project.patterns[subject.scene];
     case 'chain':
@@ -80,6 +67,10 @@ export function linkSound(draft: Project, subject: PresetSubject, link: PresetLi
     const isPartsName = subject.type === 'part' || !track.presetRef || track.presetRef === only.presetRef;
     if (isPartsName) setLink(draft, { type: 'part', trackIndex: track.index }, link);
     setLink(draft, { type: 'layer', layerId: only.id }, link);
+  }
+  // A layer's preset that has grown into a whole part no longer stands for that layer alone.
+  for (const layer of form === 'part' ? (track?.layers ?? []) : []) {
+    if (layer.presetRef === link.presetRef) setLink(draft, { type: 'layer', layerId: layer.id }, { presetRef: '' });
   }
   setLink(draft, subject, link);
 }
@@ -140,7 +131,7 @@ export function captureSound(project: Project, subject: PresetSubject): PresetDa
       return track && { form: 'part', part: partSound(project, track) };
     }
     case 'slot': {
-      const slot = allSlots(project).find((each) => each.id === subject.slotId);
+      const slot = slotById(project, subject.slotId);
       return slot && { form: 'slot', slot: { ...unplaced(slot), bypass: false } };
     }
     case 'chain': {

@@ -84,7 +84,13 @@ function effect(definition: FactoryEffect): FactoryPreset {
   const types = definition.slots.map((slot) => slot.type);
   const category = types.length === 1 ? deviceOf(types[0]!).name : CHAINS;
   return {
-    entry: { ...entryFields(definition), kind: 'effect', category, summary: devicesSummary(types) },
+    entry: {
+      ...entryFields(definition),
+      kind: 'effect',
+      form: types.length === 1 ? 'slot' : 'chain',
+      category,
+      summary: devicesSummary(types),
+    },
     definition,
     build: async () => simplest({ form: 'chain', slots: definition.slots.map(slotSound) }),
   };

@@ -9,19 +9,12 @@ import { placedSlots, placePart } from '../placeDevices';
 import { furnishBuses } from '../returns';
 import { layersOf, partOf, slotsOf, type PartSound, type PatternSound, type Phrase, type PresetData } from '../sound';
 import { eachPad, grooveFor, phraseFor, runFrom } from './phrases';
+import type { PreviewCues } from './previewFiles';
 
 export interface PreviewSubject {
   data: PresetData;
   category: string;
   phrase?: Phrase;
-}
-
-/** What the Browser shows in time with a preview. */
-export interface PreviewCues {
-  /** For a drum set: each pad's name, empty where it has no sample, and every hit as its time and pad. */
-  pads?: { names: string[]; hits: [seconds: number, pad: number][] };
-  /** For an effect: when it comes in. */
-  wetFromSec?: number;
 }
 
 /** A preview is the song of a tiny project. */
