@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { useColors } from '@/src/hooks/useColors';
 import { useSize } from '@/src/hooks/useSize';
+import { noteName } from '@/src/music/units';
 
 import { activation } from './assistive';
 import { BLACK_KEY_LENGTH, keyAt, layOutKeys } from './keyLayout';
@@ -20,9 +21,6 @@ interface KeyboardProps {
   height?: number;
   color?: string;
 }
-
-const NAMES = ['C', 'C♯', 'D', 'D♯', 'E', 'F', 'F♯', 'G', 'G♯', 'A', 'A♯', 'B'];
-const nameOf = (pitch: number) => `${NAMES[pitch % 12]}${Math.floor(pitch / 12) - 1}`;
 
 /** Piano keys for several fingers, with glissando. Each key has the test id `key-<pitch>`. */
 export function Keyboard({ onNoteOn, onNoteOff, initialPitch = 48, height = 132, color }: KeyboardProps) {
@@ -62,14 +60,14 @@ export function Keyboard({ onNoteOn, onNoteOff, initialPitch = 48, height = 132,
             key={pitch}
             {...activation(() => keys.strike(pitch))}
             testID={`key-${pitch}`}
-            aria-label={nameOf(pitch)}
+            aria-label={noteName(pitch)}
             className={`absolute items-center justify-end overflow-hidden rounded-b-md pb-1.5 ${black ? 'top-0 bg-neutral-900' : 'top-px bg-neutral-50'}`}
             style={{ left: left + 0.5, width: keyWidth - 1, height: black ? height * BLACK_KEY_LENGTH : height - 2 }}
           >
             <KeyLight pitch={pitch} color={color ?? accent} down={down} />
             {pitch % 12 === 0 && (
               <Label variant="tool" tone="onBright">
-                {nameOf(pitch)}
+                {noteName(pitch)}
               </Label>
             )}
           </View>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { clamp } from '@/src/music/units';
 
 import { activation, stepping } from './assistive';
 import { Label } from './Label';
@@ -7,7 +8,7 @@ import { LiveText } from './LiveText';
 import { askText } from './prompts';
 import { useLiveLabel } from './useLiveLabel';
 import { useValueDrag } from './useValueDrag';
-import { clamp, type DragCallbacks } from './valueDrag';
+import { type DragCallbacks } from './valueDrag';
 
 interface NumberFieldProps extends DragCallbacks {
   label: string;

@@ -4,12 +4,12 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { useColors } from '@/src/hooks/useColors';
 import { useSize } from '@/src/hooks/useSize';
 import { blend } from '@/src/theme/color';
+import { clamp } from '@/src/music/units';
 
 import { activation, toggled } from './assistive';
 import { Label } from './Label';
 import { TouchSurface } from './TouchSurface';
 import { useHeldKeys } from './useHeldKeys';
-import { clamp } from './valueDrag';
 
 export interface PadFace {
   label: string;

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { MenuCard } from './MenuCard';
 import { dismissPrompt, promptQueue } from './prompts';
 import { QuestionCard, TextQuestionCard } from './QuestionCard';
+import { SwatchCard } from './SwatchCard';
 import { attempt } from './toasts';
 
 /** Mounted once, at the root. */
@@ -19,6 +20,15 @@ export function PromptHost() {
   switch (prompt.kind) {
     case 'menu':
       return <MenuCard key={prompt.id} {...prompt} onCancel={onCancel} onPick={(item) => finish(item.onPress)} />;
+    case 'swatch':
+      return (
+        <SwatchCard
+          key={prompt.id}
+          {...prompt}
+          onCancel={onCancel}
+          onPick={(index) => finish(() => prompt.onPick(index))}
+        />
+      );
     case 'confirm':
       return (
         <QuestionCard key={prompt.id} {...prompt} onCancel={onCancel} onConfirm={() => finish(prompt.onConfirm)} />

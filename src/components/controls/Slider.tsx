@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from 'r
 
 import { useColors } from '@/src/hooks/useColors';
 import { useSize } from '@/src/hooks/useSize';
+import { clamp } from '@/src/music/units';
 import { THUMB_SHADOW } from '@/src/theme/metrics';
 
 import { stepping } from './assistive';
@@ -12,7 +13,7 @@ import { Label } from './Label';
 import { LiveText } from './LiveText';
 import { useLiveLabel } from './useLiveLabel';
 import { useValueDrag } from './useValueDrag';
-import { clamp, draggedValue, type DragCallbacks } from './valueDrag';
+import { draggedValue, type DragCallbacks } from './valueDrag';
 
 export interface SliderProps extends DragCallbacks {
   label: string;

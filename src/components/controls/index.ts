@@ -17,7 +17,7 @@ export { Pills, type Option } from './Pills';
 export { Playhead } from './Playhead';
 export { ProgressBar } from './ProgressBar';
 export { PromptHost } from './PromptHost';
-export { askChoice, askConfirm, askText, showMenu, type MenuItem } from './prompts';
+export { askChoice, askConfirm, askSwatch, askText, showMenu, type MenuItem } from './prompts';
 export { RoundButton } from './RoundButton';
 export { Row } from './Row';
 export { Screen, ScrollBody } from './Screen';

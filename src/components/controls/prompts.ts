@@ -41,7 +41,13 @@ export interface TextQuestion extends Question {
   validate?: (text: string) => string | undefined;
 }
 
+export interface SwatchQuestion {
+  title: string;
+  selected?: number;
+}
+
 export type PromptContent =
+  | ({ kind: 'swatch'; onPick: (index: number) => void } & SwatchQuestion)
   | ({ kind: 'menu' } & Menu)
   | ({ kind: 'confirm'; onConfirm: () => void } & Question)
   | ({ kind: 'text'; onSubmit: (text: string) => void } & TextQuestion);
@@ -74,6 +80,11 @@ export function askConfirm(question: Question): Promise<boolean> {
   return new Promise((resolve) =>
     enqueue({ kind: 'confirm', ...question, onConfirm: () => resolve(true) }, () => resolve(false)),
   );
+}
+
+/** Resolves to a colour's index, or to null if cancelled. */
+export function askSwatch(question: SwatchQuestion): Promise<number | null> {
+  return new Promise((resolve) => enqueue({ kind: 'swatch', ...question, onPick: resolve }, () => resolve(null)));
 }
 
 interface ChoiceQuestion<Value> extends Omit<Menu, 'items'> {

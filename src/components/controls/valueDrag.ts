@@ -1,4 +1,4 @@
-export const clamp = (value: number, min: number, max: number): number => Math.min(max, Math.max(min, value));
+import { clamp } from '@/src/music/units';
 
 /** A detent holds the thumb for this many points of finger travel. */
 const DETENT_HOLD = 12;
