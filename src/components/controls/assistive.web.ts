@@ -1,4 +1,4 @@
-import type { KeyboardEvent, MouseEvent } from 'react';
+import type { KeyboardEvent, MouseEvent, TouchEvent } from 'react';
 
 const STEPS_BY_KEY: Record<string, number> = {
   ArrowUp: 1,
@@ -16,6 +16,8 @@ export function activation(onActivate: () => void, onMenu?: () => void) {
     role: 'button',
     // A click from the keyboard or a screen reader has a count of zero; the surface has dealt with the others.
     onClick: (event: MouseEvent) => event.detail === 0 && onActivate(),
+    // The click that follows a touch would land on whatever the touch has just opened.
+    onTouchEnd: (event: TouchEvent) => event.cancelable && event.preventDefault(),
     onContextMenu: (event: MouseEvent) => {
       event.preventDefault();
       if ((event.nativeEvent as PointerEvent).pointerType !== 'touch') onMenu?.();
