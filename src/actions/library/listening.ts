@@ -3,7 +3,7 @@ import { gainOfDb, SILENT_DB } from '@/src/music/units';
 
 import { perApp, type App } from '../app';
 import { previewPlayer } from '../samples/previewPlayer';
-import { checkPreview, findPreview, previewStateOf, type Preview } from './previews';
+import { checkPreview, findPreview, previewOpenings, previewStateOf, type Preview } from './previews';
 
 /** Leaves room under the ceiling for the overshoot of resampling. */
 const SAMPLE_PEAK = gainOfDb(-6);
@@ -29,7 +29,8 @@ export async function playPreview(app: App, entry: LibraryEntry, from = 0): Prom
   const play = async (preview: Preview) => {
     if (turn !== turns(app).latest) return;
     const file = { name: entry.name, filePath: preview.filePath };
-    await previewPlayer(app).play(file, { from, gain: gainOf(app, preview) });
+    const options = { from, gain: gainOf(app, preview), files: previewOpenings(app).files };
+    await previewPlayer(app).play(file, options);
   };
   const state = previewStateOf(app, entry);
   if (state?.status !== 'ready') {

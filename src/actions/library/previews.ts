@@ -5,6 +5,7 @@ import { OTHER } from '@/src/library/categories';
 import type { LibraryEntry } from '@/src/library/entries';
 import { exclusive } from '@/src/library/exclusive';
 import { FACTORY_PRESET_BY_ID } from '@/src/library/factory';
+import { Openings } from '@/src/library/previews/openings';
 import { planPreview, SCALE, type PreviewSubject } from '@/src/library/previews/plan';
 import {
   currentNote,
@@ -40,6 +41,8 @@ export type PreviewState =
 
 /** By entry, so that a record that changes starts afresh. */
 export const previewStates = perApp(() => createStore(() => ({ of: new WeakMap<LibraryEntry, PreviewState>() })));
+
+export const previewOpenings = perApp((app) => new Openings(app.files));
 
 const work = perApp(() => ({
   pending: new Map<LibraryEntry, Promise<Preview>>(),
@@ -91,6 +94,7 @@ async function renderedPreview(app: App, entry: LibraryEntry, force: boolean): P
       return renderPreview(app, await planPreview(subject, () => effectSources(app)), filePath, key);
     }),
   );
+  previewOpenings(app).forget(filePath);
   if (!entryById(app, entry.id)) await removePreview(app.files, filePath);
   const preview = { filePath, note, seconds: note.seconds };
   work(app).checked.add(preview);
@@ -164,9 +168,12 @@ export async function warmPreviews(app: App, entries: readonly LibraryEntry[]): 
   if (state.isRunning) return;
   state.isRunning = true;
   for (let entry; (entry = state.wanted.shift());) {
-    if (previewStateOf(app, entry)) continue;
+    const known = previewStateOf(app, entry);
+    if (known?.status === 'failed') continue;
     await previewsSettled(app);
-    await ensurePreview(app, entry.id).catch(() => {});
+    await (known?.status === 'ready' ? Promise.resolve(known.preview) : findPreview(app, entry))
+      .then(({ filePath }) => previewOpenings(app).keep(filePath))
+      .catch(() => {});
   }
   state.isRunning = false;
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { AudioEngine } from '@/src/audio/audioEngine';
 import { hashOfSource } from '@/src/audio/files/contentHash';
 import { levelAudio } from '@/src/audio/files/levelAudio';
+import type { AudioFileTools } from '@/src/audio/files/storedFiles';
 import { DEVICES } from '@/src/devices/catalog';
 import { Refusal } from '@/src/music/refusal';
 import { SAMPLE_RATE } from '@/src/music/time';
@@ -68,7 +69,7 @@ export function writeNote(files: FileStore, path: string, note: PreviewNote): Pr
   return writeJson(files, previewNotePath(path), note);
 }
 
-async function fingerprint(app: Renderer, path: string): Promise<Pick<PreviewNote, 'size' | 'hash'>> {
+async function fingerprint(app: AudioFileTools, path: string): Promise<Pick<PreviewNote, 'size' | 'hash'>> {
   const source = await app.files.open(path);
   if (!source) return { size: 0, hash: '' };
   return withSource(source, async () => ({ size: source.size, hash: await hashOfSource(app, source) }));
@@ -94,16 +95,27 @@ export async function renderPreview(app: Renderer, plan: PreviewPlan, path: stri
   const { project, endTick, cues } = plan;
   const id = newId();
   const raw = `${RAW_RENDERS}/${id}.wav`;
+  const job = { id, project, startTick: 0, endTick, tailSec: TAIL_SEC, needsAllAudio: true };
+  const rendering = app.engine.render({ ...job, bitDepth: 32, outputs: [{ path: raw }] });
+  const rendered = rendering.catch(() => {});
   try {
-    const job = { id, project, startTick: 0, endTick, tailSec: TAIL_SEC, needsAllAudio: true };
-    const rendered = await app.engine.render({ ...job, bitDepth: 32, outputs: [{ path: raw }] });
-    if (!(rendered.peaks[0]! > SILENCE)) throw new Refusal('It makes no sound');
-    const { frames, peaks } = await levelAudio(app, raw, path, PREVIEW_LEVEL);
-    const drawn = peaksToDraw(peaks);
-    const note = { key, ...(await fingerprint(app, path)), seconds: frames / SAMPLE_RATE, peaks: drawn, cues };
+    // One scratch engine serves every later step, and starts up while the render runs.
+    const note = await app.engine.withTools(async (link) => {
+      const tools: AudioFileTools = { files: app.files, engine: { withTools: (work) => work(link) } };
+      if (!((await rendering).peaks[0]! > SILENCE)) throw new Refusal('It makes no sound');
+      const { frames, peaks } = await levelAudio(tools, raw, path, PREVIEW_LEVEL);
+      return {
+        key,
+        ...(await fingerprint(tools, path)),
+        seconds: frames / SAMPLE_RATE,
+        peaks: peaksToDraw(peaks),
+        cues,
+      };
+    });
     await writeNote(app.files, path, note);
     return note;
   } finally {
+    await rendered;
     await app.files.remove(raw);
   }
 }

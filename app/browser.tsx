@@ -1,0 +1,5 @@
+import { BrowserScreen } from '@/src/components/browser/BrowserScreen';
+
+export default function BrowserRoute() {
+  return <BrowserScreen />;
+}
