@@ -12,8 +12,11 @@ import { ScriptedMidiPort } from '@/src/midi/scriptedMidiPort';
 import { bareProject, newClip, newLayer } from '@/src/project/create';
 import { MemoryFileStore } from '@/src/storage/memoryFileStore';
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
 jest.mock('react-native-audio-api', () => ({}));
 jest.mock('expo-router', () => ({
   router: {},
@@ -53,7 +56,7 @@ async function layOut() {
 }
 
 test.each(ROUTES)('%s renders, with something to press', async (route) => {
-  const Route = require(path.join(APP_FOLDER, route)).default;
+  const Route = jest.requireActual(path.join(APP_FOLDER, route)).default;
   const app = await appWithProject();
   render(
     <AppContext value={app}>

@@ -6,9 +6,9 @@ import { gridClipboard } from './clipboard';
 import { editGrid } from './editGrid';
 
 /** Gives the id of the cell's clip, which is new unless the cell already held one. */
-export function addClip(app: App, cell: Cell): string {
+export async function addClip(app: App, cell: Cell): Promise<string> {
   const held = () => clipAt(app.document.project, cell.track, cell.scene);
-  if (!held()) editGrid(app, 'New clip', (draft) => fillCell(draft, cell));
+  if (!held()) await editGrid(app, 'New clip', [cell.track], (draft) => fillCell(draft, cell));
   return held()!.id;
 }
 
@@ -32,15 +32,15 @@ export function copyClip(app: App, cell: Cell): void {
   gridClipboard(app).clip = copyOfClip(app.document.project, cell);
 }
 
-export function pasteClip(app: App, cell: Cell): void {
+export async function pasteClip(app: App, cell: Cell): Promise<void> {
   const { clip } = gridClipboard(app);
-  if (clip) editGrid(app, 'Paste clip', (draft) => fillCell(draft, cell, clip));
+  if (clip) await editGrid(app, 'Paste clip', [cell.track], (draft) => fillCell(draft, cell, clip));
 }
 
 export function duplicateClip(app: App, cell: Cell): void {
   const { project } = app.document;
   const copy = copyOfClip(project, cell);
-  if (copy) editGrid(app, 'Duplicate clip', (draft) => fillCell(draft, nextEmptyCell(project, cell), copy));
+  if (copy) app.document.edit('Duplicate clip', (draft) => fillCell(draft, nextEmptyCell(project, cell), copy));
 }
 
 export function deleteClip(app: App, cell: Cell): void {

@@ -1,8 +1,19 @@
+import { Cancelled } from '@/src/music/refusal';
 import type { Recipe } from '@/src/project/document';
 
 import type { App } from '../app';
+import { defaultSoundFor } from '../library/starter';
 
-/** One undo step, in which a track that receives its first clip also gets a sound. */
-export function editGrid(app: App, label: string, recipe: Recipe): void {
-  app.document.edit(label, recipe);
+/** Puts clips on these tracks in one undo step, in which any of them that has no sound also gets one. */
+export async function editGrid(app: App, label: string, tracks: number[], recipe: Recipe): Promise<void> {
+  const { project } = app.document;
+  const silent = project.tracks.filter(
+    ({ index, layers, midiOut }) => tracks.includes(index) && layers.length === 0 && !midiOut,
+  );
+  const sounds = await Promise.all(silent.map(({ index }) => defaultSoundFor(app, index)));
+  if (app.document.project.id !== project.id) throw new Cancelled();
+  app.document.edit(label, (draft) => {
+    recipe(draft);
+    for (const giveSound of sounds) giveSound(draft);
+  });
 }

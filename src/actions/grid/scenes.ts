@@ -12,14 +12,16 @@ export function copyScene(app: App, scene: number): void {
   gridClipboard(app).scene = copyOfScene(app.document.project, scene);
 }
 
-export function pasteScene(app: App, scene: number): void {
+export async function pasteScene(app: App, scene: number): Promise<void> {
   const copy = gridClipboard(app).scene;
-  if (copy) editGrid(app, 'Paste scene', (draft) => fillScene(draft, scene, copy));
+  if (!copy) return;
+  const tracks = copy.clips.flatMap((clip, track) => (clip ? [track] : []));
+  await editGrid(app, 'Paste scene', tracks, (draft) => fillScene(draft, scene, copy));
 }
 
 export function duplicateScene(app: App, scene: number): void {
   const { project } = app.document;
-  editGrid(app, 'Duplicate scene', (draft) =>
+  app.document.edit('Duplicate scene', (draft) =>
     fillScene(draft, nextEmptyScene(project, scene), copyOfScene(project, scene)),
   );
 }

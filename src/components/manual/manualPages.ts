@@ -8,5 +8,4 @@ export interface ManualPage {
 }
 
 // Written from docs/ by scripts/generate/manual.ts. A require keeps the type check independent of the build.
-// eslint-disable-next-line @typescript-eslint/no-require-imports
 export const MANUAL_PAGES: ManualPage[] = require('./generated/pages.json');

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { App } from '@/src/actions/app';
+import { shareProject } from '@/src/actions/library/share';
 import { deleteProject, duplicateProject, renameProject } from '@/src/actions/projects';
 import { stop } from '@/src/actions/transport';
 import {
@@ -36,6 +37,7 @@ function projectMenu(app: App, { id, name, problem }: ProjectSummary, isOpen: bo
   return [
     renameItem('Rename project', name, (renamed) => renameProject(app, id, renamed)),
     { label: 'Duplicate', icon: 'duplicate', onPress: () => duplicateProject(app, id) },
+    { label: 'Share', icon: 'share', onPress: () => shareProject(app, id) },
     remove,
   ];
 }

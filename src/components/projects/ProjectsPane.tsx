@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { projectList } from '@/src/actions/projects';
+import { openBrowser } from '@/src/components/browser/openBrowser';
 import { EmptyState, Label, MenuButton, RoundButton, Screen, SearchField } from '@/src/components/controls';
-import { openBrowser, openSettings } from '@/src/components/shell/navigation';
+import { openSettings } from '@/src/components/shell/navigation';
 import { useAction, useApp } from '@/src/hooks/useApp';
 
 import { ProjectRow } from './ProjectRow';

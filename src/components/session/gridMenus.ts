@@ -13,6 +13,7 @@ import { copyScene, deleteScene, duplicateScene, pasteScene, renameScene } from 
 import { recolorTrack, renameTrack } from '@/src/actions/grid/tracks';
 import { appendScene } from '@/src/actions/song/regions';
 import { askSwatch, showMenu, type MenuItem } from '@/src/components/controls';
+import { presetMenu } from '@/src/components/presets/presetMenu';
 import { openClip, openPart } from '@/src/components/shell/navigation';
 import { renameItem } from '@/src/components/shell/renameItem';
 import { isSceneEmpty, patternAt, type Cell } from '@/src/project/edits/grid';
@@ -26,8 +27,8 @@ function colorItem(title: string, selected: number, apply: (color: number) => vo
   return { label: 'Colour', icon: 'color', onPress };
 }
 
-export function startClip(app: App, cell: Cell): void {
-  openClip(app, addClip(app, cell));
+export async function startClip(app: App, cell: Cell): Promise<void> {
+  openClip(app, await addClip(app, cell));
 }
 
 export function showCellMenu(app: App, cell: Cell): void {
@@ -68,6 +69,7 @@ export function showSceneMenu(app: App, scene: number): void {
       { label: 'Paste', icon: 'paste', disabled: !gridClipboard(app).scene, onPress: () => pasteScene(app, scene) },
       { label: 'Duplicate', icon: 'duplicate', disabled, onPress: () => duplicateScene(app, scene) },
       { label: 'Append to song', icon: 'song', disabled, onPress: () => appendScene(app, scene) },
+      ...presetMenu(app, { type: 'pattern', scene }),
       { label: 'Delete', icon: 'delete', destructive: true, disabled, onPress: () => deleteScene(app, scene) },
     ],
   });
@@ -81,6 +83,7 @@ export function showTrackMenu(app: App, track: number): void {
       { label: 'Edit sound', icon: 'preset', onPress: () => openPart(app, track) },
       renameItem('Rename track', name, (renamed) => renameTrack(app, track, renamed)),
       colorItem('Track colour', color, (chosen) => recolorTrack(app, track, chosen)),
+      ...presetMenu(app, { type: 'part', trackIndex: track }),
     ],
   });
 }

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 
+import { openBrowser } from '@/src/components/browser/openBrowser';
 import { ToolButton, type Tool } from '@/src/components/controls';
 import { useApp } from '@/src/hooks/useApp';
 
-import { openBrowser, showTab, type ProjectTab } from './navigation';
+import { showTab, type ProjectTab } from './navigation';
 
 const TABS: Tool<ProjectTab>[] = [
   { id: 'session', label: 'Session', icon: 'session' },
@@ -24,7 +25,7 @@ export function ProjectTabs({ current }: { current: ProjectTab }) {
           onPress={() => tab.id !== current && showTab(app, tab.id)}
         />
       ))}
-      <ToolButton tool={{ id: 'browser', label: 'Browser', icon: 'browser' }} onPress={openBrowser} />
+      <ToolButton tool={{ id: 'browser', label: 'Browser', icon: 'browser' }} onPress={() => openBrowser()} />
     </View>
   );
 }

@@ -38,10 +38,6 @@ export function openPart(app: App, track: number): void {
   router.navigate(`${projectPath(app)}/part/${track}`);
 }
 
-export function openBrowser(): void {
-  router.navigate('/browser');
-}
-
 export function openSettings(): void {
   router.navigate('/settings');
 }

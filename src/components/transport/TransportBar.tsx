@@ -42,7 +42,7 @@ export function TransportBar({ song, extra, onStart }: TransportBarProps) {
         {extra}
       </View>
       <View className="flex-row">
-        <MetronomeButton />
+        <ClickToggle />
         <SyncToggle />
       </View>
     </View>
@@ -64,7 +64,7 @@ function PlayButton({ song, onStart }: TransportBarProps) {
   );
 }
 
-function MetronomeButton() {
+function ClickToggle() {
   const { settings } = useApp();
   const on = useStore(settings, (state) => state.metronome);
   return (
