@@ -1,5 +1,5 @@
 import { readSampleFile } from '@/src/audio/files/readSampleFile';
-import { counted } from '@/src/library/entries';
+import { counted, type LibraryEntry } from '@/src/library/entries';
 import { emptyPads, fillPads, padsForNames, padsToFill } from '@/src/library/padPlacement';
 import { newSample, sampleRefOf, type Sample, type UserPreset } from '@/src/library/records';
 import { unplaced } from '@/src/library/sound';
@@ -12,6 +12,7 @@ import type { IncomingFile } from '@/src/storage/fileStore';
 import type { App } from '../app';
 import { addRecords } from './addRecords';
 import { keepingAudio } from './audioHolds';
+import { readItem } from './items';
 import { saveSound } from './save';
 import { stepOf, withTransfer } from './transfers';
 
@@ -35,11 +36,25 @@ async function importForPads(app: App, pads: readonly Pad[], files: IncomingFile
   return added.map(({ record }, index) => ({ name: names[index]!, sample: sampleRefOf(record as Sample) }));
 }
 
+function saveDrumSet(app: App, name: string, samples: NamedSample[]): Promise<UserPreset> {
+  const layer = unplaced(newLayer('drums', {}, { pads: fillPads(emptyPads(), samples) }));
+  return saveSound(app, { form: 'layer', layer }, { name });
+}
+
 /** Imports WAV files and saves a drum set of them, placing each by its name. */
 export function makeDrumSet(app: App, name: string, files: IncomingFile[]): Promise<UserPreset> {
+  return keepingAudio(app, async () => saveDrumSet(app, name, await importForPads(app, emptyPads(), files)));
+}
+
+/** The same from user or factory samples that are in the library already. */
+export function drumSetOfSamples(app: App, name: string, entries: LibraryEntry[]): Promise<UserPreset> {
   return keepingAudio(app, async () => {
-    const pads = fillPads(emptyPads(), await importForPads(app, emptyPads(), files));
-    return saveSound(app, { form: 'layer', layer: unplaced(newLayer('drums', {}, { pads })) }, { name });
+    const records = (await Promise.all(entries.map((entry) => readItem(app, entry)))) as Sample[];
+    return saveDrumSet(
+      app,
+      name,
+      records.map((record) => ({ name: record.name, sample: sampleRefOf(record) })),
+    );
   });
 }
 

@@ -69,7 +69,7 @@ export function BrowserScreen() {
   );
 }
 
-function useFolders(kinds: readonly RecordKind[]) {
+function useFiledEntries(kinds: readonly RecordKind[]) {
   const order = useView((view) => view.order);
   const own = useLibrary((library) => library.entries);
   const favourites = useLibrary((library) => library.favourites);
@@ -93,7 +93,7 @@ function Panes({ kinds }: { kinds: readonly RecordKind[] }) {
   const visit = useVisit();
   const { view, to } = visit;
   const { wide } = useWindowShape();
-  const folders = useFolders(kinds);
+  const folders = useFiledEntries(kinds);
   const folder = useView((state) => state.folder);
   const category = useView((state) => state.category);
   const isSearching = useView((state) => state.query !== '');

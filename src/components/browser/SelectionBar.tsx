@@ -4,9 +4,10 @@ import { setFavourite } from '@/src/actions/library/care';
 import { shareItems } from '@/src/actions/library/share';
 import { attempt, Button, MenuButton, type MenuItem } from '@/src/components/controls';
 import type { LibraryEntry } from '@/src/library/entries';
+import { LIMITS } from '@/src/music/limits';
 
 import { useVisit } from './browserView';
-import { deleteEntries, duplicateEntries, eraseEntries, recoverEntries, tagEntries } from './entryMenu';
+import { deleteEntries, duplicateEntries, eraseEntries, gatherDrumSet, recoverEntries, tagEntries } from './entryMenu';
 
 interface SelectionBarProps {
   entries: readonly LibraryEntry[];
@@ -20,6 +21,7 @@ export function SelectionBar({ entries, selection, isDeleted }: SelectionBarProp
   const chosen = entries.filter((entry) => selection.has(entry.id) && !entry.problem);
   const own = chosen.filter((entry) => !entry.factory);
   const ids = chosen.map((entry) => entry.id);
+  const fitsPads = ids.length > 0 && ids.length <= LIMITS.pads && chosen.every((entry) => entry.kind === 'sample');
   const isAll = selection.size >= entries.length;
 
   const action = (verb: string, some: LibraryEntry[], run: () => unknown) => ({
@@ -31,6 +33,13 @@ export function SelectionBar({ entries, selection, isDeleted }: SelectionBarProp
     { label: 'Favourite', icon: 'star', disabled: !ids[0], onPress: () => setFavourite(app, ids, true) },
     { label: 'Add tags', icon: 'tag', disabled: !own[0], onPress: () => tagEntries(visit, own) },
     { label: 'Duplicate', icon: 'duplicate', disabled: !ids[0], onPress: () => duplicateEntries(visit, chosen) },
+    {
+      label: 'Make a drum set',
+      icon: 'drums',
+      detail: fitsPads ? undefined : `Select 1 to ${LIMITS.pads} samples`,
+      disabled: !fitsPads,
+      onPress: () => gatherDrumSet(visit, chosen),
+    },
   ];
   const selectAll: MenuItem = {
     label: isAll ? 'Select none' : 'Select all',

@@ -8,6 +8,7 @@ import {
   setFavourite,
 } from '@/src/actions/library/care';
 import { eraseAndCollect } from '@/src/actions/library/collect';
+import { drumSetOfSamples } from '@/src/actions/library/drumFiles';
 import { shareItems } from '@/src/actions/library/share';
 import { entryById, libraryOf } from '@/src/actions/library/state';
 import { askConfirm, askText, showToast, type MenuItem } from '@/src/components/controls';
@@ -65,6 +66,14 @@ export async function tagEntries({ app, view }: Visit, entries: LibraryEntry[]):
   if (!text) return;
   await addTags(app, idsOf(entries), parseTags(text));
   view.setState({ selection: null });
+}
+
+export async function gatherDrumSet(visit: Visit, samples: LibraryEntry[]): Promise<void> {
+  const question = { title: 'New drum set', message: 'Samples go to pads by their names.', confirm: 'Save' };
+  const name = await askText({ ...question, initial: 'My drums', maxLength: LIMITS.nameLength });
+  if (!name) return;
+  await drumSetOfSamples(visit.app, name, samples);
+  openFolder(visit, 'user-drumset');
 }
 
 async function rename({ app }: Visit, { id, name }: LibraryEntry): Promise<void> {
