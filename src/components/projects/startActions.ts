@@ -1,11 +1,12 @@
 import type { App } from '@/src/actions/app';
 import { pickAndImport } from '@/src/actions/importFiles';
-import { createProject } from '@/src/actions/projects';
+import { starterProject } from '@/src/actions/library/starter';
+import { addProject } from '@/src/actions/projects';
 import type { MenuItem } from '@/src/components/controls';
 import { showProject } from '@/src/components/shell/navigation';
 
 export async function startProject(app: App): Promise<void> {
-  showProject((await createProject(app)).id);
+  showProject((await addProject(app, await starterProject(app, 'New project'))).id);
 }
 
 async function importProjects(app: App): Promise<void> {

@@ -6,9 +6,8 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import type { App } from '@/src/actions/app';
-import { TransferHost } from '@/src/components/browser/TransferHost';
+import { LibraryHost } from '@/src/components/browser/LibraryHost';
 import { PromptHost, ToastHost } from '@/src/components/controls';
-import { SaveDialogHost } from '@/src/components/presets/SaveDialog';
 import { ProjectsPane } from '@/src/components/projects/ProjectsPane';
 import { StayAwake } from '@/src/components/transport/StayAwake';
 import { AppContext } from '@/src/hooks/useApp';
@@ -47,8 +46,7 @@ export function RootLayout() {
         </View>
         <ThemedStatusBar />
         <StayAwake />
-        <SaveDialogHost />
-        <TransferHost />
+        <LibraryHost />
         <PromptHost />
         <ToastHost />
       </GestureHandlerRootView>
