@@ -1,5 +1,6 @@
 import { deviceOf } from '@/src/devices/catalog';
 import type { EffectPreset } from '@/src/devices/effects/presets';
+import { captureSound, linkTo, setLink } from '@/src/library/subjects';
 import { newSlot } from '@/src/project/create';
 import { addSlot, moveSlot, presetValuesFor, removeSlot, slotById, updateSlot } from '@/src/project/edits/effects';
 import type { EffectSlot } from '@/src/project/schema';
@@ -31,7 +32,10 @@ export function applyEffectPreset(app: App, slotId: string, preset: EffectPreset
   app.document.edit('Effect preset', (draft) => {
     const slot = slotById(draft, slotId);
     if (slot?.type !== preset.type) return;
-    Object.assign(slot, { params: presetValuesFor(draft, slot, preset), presetRef: preset.id, presetStamp: undefined });
+    slot.params = presetValuesFor(draft, slot, preset);
+    const subject = { type: 'slot', slotId } as const;
+    const sound = captureSound(draft, subject);
+    if (sound) setLink(draft, subject, linkTo({ ...preset, revision: 1 }, sound));
   });
 }
 

@@ -1,16 +1,24 @@
 import { View } from 'react-native';
 
-import { Dialog, Label, Pills } from '@/src/components/controls';
+import { openBrowser } from '@/src/components/browser/openBrowser';
+import { Button, Dialog, Label, Pills } from '@/src/components/controls';
 import { EFFECT_FAMILIES } from '@/src/devices/effects';
 
 interface AddEffectDialogProps {
+  /** The chain that a preset from the Browser would join. */
+  ownerId: string;
   onChoose: (type: string) => void;
   onClose: () => void;
 }
 
-export function AddEffectDialog({ onChoose, onClose }: AddEffectDialogProps) {
+export function AddEffectDialog({ ownerId, onChoose, onClose }: AddEffectDialogProps) {
+  function browse() {
+    onClose();
+    openBrowser({ type: 'newSlot', ownerId });
+  }
+  const footer = <Button kind="tinted" icon="browser" title="Browse presets" onPress={browse} />;
   return (
-    <Dialog wide title="Add effect" onClose={onClose}>
+    <Dialog wide title="Add effect" onClose={onClose} footer={footer}>
       {EFFECT_FAMILIES.map(({ name, effects }) => (
         <View key={name}>
           <Label role="heading" aria-level={3} variant="caption" weight="semibold" tone="muted">

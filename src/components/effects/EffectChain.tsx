@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { addEffect, moveEffect } from '@/src/actions/effects';
 import { Button, Label, SortableList } from '@/src/components/controls';
+import { PresetBar } from '@/src/components/presets/PresetBar';
 import { useAction } from '@/src/hooks/useApp';
 import { useProject } from '@/src/hooks/useProject';
 import { LIMITS } from '@/src/music/limits';
@@ -10,6 +11,7 @@ import { chainOf } from '@/src/project/edits/effects';
 
 import { AddEffectDialog } from './AddEffectDialog';
 import { SlotEditor } from './SlotEditor';
+import { effectName } from './slotFacts';
 import { SlotRow } from './SlotRow';
 
 interface EffectChainProps {
@@ -74,7 +76,9 @@ export function EffectChain({ ownerId, title = 'Effects' }: EffectChainProps) {
         />
       )}
       {selected && <SlotEditor key={selected.id} slot={selected} />}
-      {adding && <AddEffectDialog onChoose={add} onClose={() => setAdding(false)} />}
+      {selected && <PresetBar subject={{ type: 'slot', slotId: selected.id }} label={effectName(selected)} />}
+      <PresetBar subject={{ type: 'chain', ownerId }} label="Whole chain" />
+      {adding && <AddEffectDialog ownerId={ownerId} onChoose={add} onClose={() => setAdding(false)} />}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { EffectChain } from '@/src/components/effects/EffectChain';
 import { EqGraph } from '@/src/components/effects/EqGraph';
 import { effectName } from '@/src/components/effects/slotFacts';
 import { ParamControl } from '@/src/components/params/ParamControl';
+import { useSidebar } from '@/src/components/shell/sidebar';
 import { useLaunch } from '@/src/hooks/telemetry';
 import { useProject } from '@/src/hooks/useProject';
 import { useWindowShape } from '@/src/hooks/useWindowShape';
@@ -21,8 +22,15 @@ export function ChannelPanel({ channel }: { channel: Channel }) {
   return channel.kind === 'bus' ? <BusPanel index={channel.index} /> : <TrackPanel index={channel.index} />;
 }
 
+const TWO_COLUMNS_WIDTH = 720;
+
+function useTwoColumns(): boolean {
+  const { paneWidth } = useSidebar();
+  return useWindowShape().wide && paneWidth >= TWO_COLUMNS_WIDTH;
+}
+
 function Columns({ first, chain }: { first: ReactNode; chain: ReactNode }) {
-  const { wide } = useWindowShape();
+  const wide = useTwoColumns();
   return (
     <View className={wide ? 'flex-row items-start gap-4' : 'gap-3'}>
       <View className={`overflow-hidden rounded-group bg-card ${wide ? 'flex-1' : ''}`}>{first}</View>
@@ -56,7 +64,7 @@ function TrackPanel({ index }: { index: number }) {
 function BusPanel({ index }: { index: number }) {
   const id = useProject((project) => project.buses[index]?.id ?? '');
   const tracks = useProject((project) => project.tracks);
-  const { wide } = useWindowShape();
+  const wide = useTwoColumns();
   const sends = (
     <View className="px-4 pb-1 pt-3">
       <Label role="heading" aria-level={2} variant="caption" weight="semibold" tone="muted">
@@ -83,7 +91,7 @@ function MasterPanel() {
   const patterns = useProject((project) => project.patterns);
   const playing = useLaunch(({ decks }) => decks[0].scene) ?? 0;
   const [chosen, choose] = useState<number>();
-  const { wide } = useWindowShape();
+  const wide = useTwoColumns();
   const scene = chosen ?? playing;
   const options = patterns.map((pattern) => ({ value: pattern.scene, label: pattern.name }));
   const picker = (

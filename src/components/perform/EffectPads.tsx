@@ -63,7 +63,7 @@ export function EffectPads() {
           return <EmptyPad key={place} place={place} onPress={() => setAdding(true)} />;
         })}
       </View>
-      {adding && <AddEffectDialog onChoose={add} onClose={() => setAdding(false)} />}
+      {adding && <AddEffectDialog ownerId={pattern.id} onChoose={add} onClose={() => setAdding(false)} />}
     </View>
   );
 }
