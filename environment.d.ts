@@ -1,2 +1,6 @@
 /// <reference types="expo/types" />
 /// <reference types="nativewind/types" />
+
+declare module 'react-dom' {
+  export function createPortal(children: import('react').ReactNode, container: Element): import('react').ReactPortal;
+}

@@ -156,3 +156,28 @@ test('axe finds nothing serious in Session, Projects and Settings', async ({ pag
   await button(page, 'Settings').tap();
   await expectClean();
 });
+
+test('one project leads to another, and a project can be renamed, found and deleted', async ({ page }) => {
+  await openTwoTones(page);
+  await cell(page, 0, 0).tap();
+  await button(page, 'Projects').tap();
+  await expect(button(page, 'Stop playing')).toBeVisible();
+  await button(page, 'New project').tap();
+  await expectState(page, 0, 0, 'empty');
+  if (await button(page, 'Show sidebar').isVisible()) {
+    await button(page, 'Show sidebar').tap();
+    await page.getByTestId('project-row').filter({ hasText: 'Two tones' }).tap();
+    await expectState(page, 0, 0, 'stopped');
+  }
+  await button(page, 'Projects').tap();
+  await button(page, 'Options for Two tones').tap();
+  await button(page, 'Rename').tap();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Encore');
+  await button(page, 'Save').tap();
+  await page.getByRole('searchbox').fill('enc');
+  await expect(page.getByTestId('project-row')).toHaveText([/Encore120 BPM/]);
+  await button(page, 'Options for Encore').tap();
+  await button(page, 'Delete').tap();
+  await page.getByRole('dialog', { name: 'Delete “Encore”?' }).getByRole('button', { name: 'Delete' }).tap();
+  await expect(page.getByText('No matches')).toBeVisible();
+});

@@ -30,7 +30,7 @@ export function SearchField({ label = 'Search', value, onChangeText, autoFocus }
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        className="min-h-11 min-w-0 flex-1 text-ink web:placeholder:text-muted web:outline-none"
+        className="min-h-11 min-w-0 flex-1 text-ink web:placeholder:text-muted web:placeholder-shown:text-ink web:outline-none"
         style={INPUT_TEXT}
       />
       {value ? (

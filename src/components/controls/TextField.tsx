@@ -29,7 +29,7 @@ export function TextField({ label, hideLabel, error, ...input }: TextFieldProps)
         autoCorrect={false}
         placeholderTextColor={muted}
         {...input}
-        className="min-h-11 rounded-group bg-fill px-3 text-ink web:placeholder:text-muted web:outline-accent"
+        className="min-h-11 rounded-group bg-fill px-3 text-ink web:placeholder:text-muted web:placeholder-shown:text-ink web:outline-accent"
         style={INPUT_TEXT}
       />
       {error ? (

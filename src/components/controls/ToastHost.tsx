@@ -8,6 +8,7 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Label } from './Label';
 import { attempt, type ToastContent } from './toasts';
+import { Topmost } from './Topmost';
 
 const ICONS = { info: 'info', success: 'checked', error: 'warning' } as const;
 
@@ -51,5 +52,9 @@ const CONFIG: ToastConfig = { notice: (toast) => <ToastCard {...toast} /> };
 /** Mounted once, at the root. Toasts hang below the header, so that its buttons stay in reach. */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={CONFIG} type="notice" topOffset={top + 60} />;
+  return (
+    <Topmost>
+      <Toast config={CONFIG} type="notice" topOffset={top + 60} />
+    </Topmost>
+  );
 }
