@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { wavHeader } from '../src/formats/wavHeader';
@@ -27,6 +27,7 @@ function toneFile(
 }
 
 async function showFolder(page: Page, folder: string) {
+  await expect(page.getByTestId('browser')).toBeVisible();
   const link = page.getByTestId(`folder-${folder}`);
   if (!(await link.isVisible())) await button(page, 'Back').tap();
   await link.tap();
@@ -87,4 +88,90 @@ test('check 5: a 24-bit stereo WAV of 30 s appears in the user samples, and prev
   await page.reload();
   await page.getByRole('searchbox').fill('CAFE');
   await expect(row(page, 'Café tone')).toBeVisible();
+});
+
+const DRUMS = { 'Kick.wav': 110, 'Snare.wav': 660, 'Closed hat.wav': 3000 };
+
+async function importDrumSet(page: Page) {
+  await page.goto('/browser');
+  const files = Object.entries(DRUMS).map(([name, hz]) => toneFile(name, hz, { seconds: 0.1 }));
+  await pickFiles(page, () => button(page, 'Import').tap(), files);
+  await button(page, 'Select').tap();
+  for (const name of ['Kick', 'Snare', 'Closed hat']) await row(page, name).tap();
+  await button(page, 'More for the selection').tap();
+  await menuItem(page, 'Make a drum set').tap();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Tones');
+  await page.keyboard.press('Enter');
+  await expect(row(page, 'Tones')).toBeVisible();
+}
+
+function expectGroove({ left }) {
+  expect(levelAt(between(left, 0, 0.08), DRUMS['Kick.wav'])).toBeGreaterThan(0.03);
+  expect(levelAt(between(left, 0.5, 0.58), DRUMS['Snare.wav'])).toBeGreaterThan(0.03);
+  expect(peak(between(left, 0.38, 0.48))).toBeLessThan(0.001);
+  expect(db(peak(left))).toBeLessThanOrEqual(-3);
+}
+
+test('check 12: a saved drum set appears in the Browser with a preview, and loads into another project', async ({
+  page,
+  audio,
+}) => {
+  await importDrumSet(page);
+  await newProject(page);
+  await trackMenu(page, 0, 'Load a preset…');
+  await row(page, 'Tones').tap();
+  await button(page, 'Load').tap();
+  await trackMenu(page, 0, 'Save as preset…');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Stage kit');
+  await button(page, 'Save').tap();
+  await expect(page.getByText('Saved “Stage kit”')).toBeVisible();
+
+  await newProject(page);
+  await button(page, 'Browser').tap();
+  await showFolder(page, 'user-drumset');
+  expectGroove(await hear(page, audio, 'Stage kit', 0.7));
+  await expect(page.getByRole('img', { name: 'Pads: Kick, Snare, Closed hat' })).toBeVisible();
+  expect((await new AxeBuilder({ page }).include('[data-testid=entries]').analyze()).violations).toEqual([]);
+  await button(page, 'Load').tap();
+  await menuItem(page, 'Lead').tap();
+  await expect(page.getByText('Loaded “Stage kit”')).toBeVisible();
+
+  const loadedPads = () =>
+    page.evaluate(async () => {
+      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('projects');
+      const texts = await Array.fromAsync(folder.values(), async (file) => (await file.getFile()).text());
+      const project = texts.map((text) => JSON.parse(text)).find(({ name }) => name === 'New project 2');
+      return project.tracks[3].layers[0].pads?.flatMap((pad) => pad.sample?.name ?? []);
+    });
+  await expect.poll(loadedPads).toEqual(['Kick', 'Snare', 'Closed hat']);
+});
+
+test('a shared drum set is deleted for good, and comes back from its package with its sound', async ({
+  page,
+  audio,
+}) => {
+  await importDrumSet(page);
+  await button(page, 'More for Tones').tap();
+  const [shared] = await sharedFiles(page, () => menuItem(page, 'Share').tap());
+  expect(shared.name).toBe('Tones.groovebox');
+
+  await showFolder(page, 'user-sample');
+  await button(page, 'Select').tap();
+  await button(page, 'More for the selection').tap();
+  await menuItem(page, 'Select all').tap();
+  await button(page, 'Delete (3)').tap();
+  await showFolder(page, 'user-drumset');
+  await button(page, 'More for Tones').tap();
+  await menuItem(page, 'Delete').tap();
+  await showFolder(page, 'deleted');
+  await expect(page.getByText(/^30 days left/)).toHaveCount(4);
+  await button(page, 'Select').tap();
+  await button(page, 'More for the selection').tap();
+  await menuItem(page, 'Select all').tap();
+  await button(page, 'Delete (4)').tap();
+  await button(page, 'Delete').tap();
+  await expect(page.getByText('Nothing in Recently Deleted')).toBeVisible();
+
+  await pickFiles(page, () => button(page, 'Import').tap(), [shared]);
+  expectGroove(await hear(page, audio, 'Tones', 0.7));
 });
