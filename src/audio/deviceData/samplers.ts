@@ -1,6 +1,8 @@
-import { FULL_DECAY_SEC, type Pad } from '@/src/project/schema/samples';
+import { FULL_DECAY_SEC, type Pad, type SampleRef } from '@/src/project/schema/samples';
 
 import { sampleAsset } from '../files/sampleAsset';
+import { warpBpmOf } from '../files/warpTempo';
+import { soundFontRecipe } from './soundFont';
 import type { AssetRequest, DataRecipe, DataRecipes } from './types';
 
 function readyRecipe(table: number[], assets: AssetRequest[]): DataRecipe {
@@ -25,6 +27,15 @@ function drumsRecipe(pads: Pad[]): DataRecipe {
   return readyRecipe(table, assets);
 }
 
+/** The sample's tempo, then its slices. Without markers the whole sample is one slice. */
+function samplerRecipe(sample: SampleRef): DataRecipe {
+  return readyRecipe([warpBpmOf(sample), ...(sample.slices.length ? sample.slices : [0])], [sampleAsset(sample)]);
+}
+
+const SILENCE = readyRecipe([], []);
+
 export const SAMPLER_RECIPES: DataRecipes = {
   drums: (layer) => drumsRecipe(layer.pads ?? []),
+  sampler: ({ sample }) => (sample ? samplerRecipe(sample) : SILENCE),
+  sf2: ({ bank }) => (bank ? soundFontRecipe(bank) : SILENCE),
 };

@@ -1,5 +1,5 @@
 import type { WavTags } from '@/src/formats/wavTags';
-import { MAX_WARP_BPM, MIN_WARP_BPM } from '@/src/project/schema/samples';
+import { MAX_WARP_BPM, MIN_WARP_BPM, type SampleRef } from '@/src/project/schema/samples';
 
 const SHORTEST_LOOP_SEC = 1.3;
 /** A guess from the length alone lands between this and twice this. */
@@ -20,7 +20,7 @@ function tempoInName(name: string, seconds: number): number | undefined {
 }
 
 /** The tempo at which a sample is 1, 2, 4, 8… bars long, or a half, a quarter… of one. */
-export function tempoOfLength(seconds: number): number {
+function tempoOfLength(seconds: number): number {
   const oneBarBpm = 240 / seconds;
   return Math.round(oneBarBpm * 2 ** Math.ceil(Math.log2(SLOWEST_GUESS_BPM / oneBarBpm)) * 1000) / 1000;
 }
@@ -29,4 +29,9 @@ export function tempoOfLength(seconds: number): number {
 export function proposeWarpBpm(name: string, seconds: number, tags: WavTags = {}): number | undefined {
   const stated = usable(tags.tempo) ?? usable(tempoInName(name, seconds));
   return stated ?? (tags.oneShot || seconds < SHORTEST_LOOP_SEC ? undefined : tempoOfLength(seconds));
+}
+
+/** The tempo that warp takes a sample to have. */
+export function warpBpmOf({ warpBpm, frames, sampleRate }: SampleRef): number {
+  return warpBpm ?? tempoOfLength(frames / sampleRate);
 }
