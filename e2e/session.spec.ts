@@ -16,6 +16,20 @@ const cell = (page: Page, track: number, scene: number) => page.getByTestId(`cel
 const expectState = (page: Page, track: number, scene: number, state: string) =>
   expect(cell(page, track, scene)).toHaveAttribute('aria-label', new RegExp(`${state}$`));
 
+async function storeProject(page: Page, id: string, content: string) {
+  await page.goto('/');
+  await page.evaluate(
+    async ([name, text]) => {
+      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('projects', { create: true });
+      const file = await (await folder.getFileHandle(name, { create: true })).createWritable();
+      await file.write(text);
+      await file.close();
+    },
+    [`${id}.json`, content],
+  );
+  await page.reload();
+}
+
 /** Two tracks, each with a low held note in its first scene and a high one in its second. */
 async function openTwoTones(page: Page) {
   const project = bareProject('Two tones');
@@ -26,17 +40,7 @@ async function openTwoTones(page: Page) {
       project.clips.push(newClip(track, scene, { notes }));
     });
   }
-  await page.goto('/');
-  await page.evaluate(
-    async ([name, text]) => {
-      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('projects', { create: true });
-      const file = await (await folder.getFileHandle(name, { create: true })).createWritable();
-      await file.write(text);
-      await file.close();
-    },
-    [`${project.id}.json`, JSON.stringify(project)],
-  );
-  await page.reload();
+  await storeProject(page, project.id, JSON.stringify(project));
   await page.getByTestId('project-row').tap();
   await expectState(page, 0, 0, 'stopped');
 }
@@ -180,4 +184,12 @@ test('one project leads to another, and a project can be renamed, found and dele
   await button(page, 'Delete').tap();
   await page.getByRole('dialog', { name: 'Delete “Encore”?' }).getByRole('button', { name: 'Delete' }).tap();
   await expect(page.getByText('No matches')).toBeVisible();
+});
+
+test('a damaged project is listed as such, and says why it cannot open', async ({ page }) => {
+  await storeProject(page, 'broken', '{"version": 1');
+  await expect(page.getByTestId('project-row')).toContainText('Damaged');
+  await page.getByTestId('project-row').tap();
+  await expect(page.getByTestId('toast')).toContainText('Damaged');
+  await expect(page.getByTestId('toast')).toBeInViewport({ ratio: 1 });
 });
