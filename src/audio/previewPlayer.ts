@@ -16,6 +16,8 @@ const FIRST_CHUNK_FRAMES = 8192;
 const REFRESH_MS = 30;
 
 export interface PreviewOptions {
+  /** Read in place of the app's store, by a caller that has the start of the file in memory. */
+  files?: FileStore;
   /** Linear. */
   gain?: number;
   /** The part to play, as shares of the file's length. */
@@ -46,7 +48,7 @@ export class PreviewPlayer {
     this.engine.resume();
     this.state.setState({ filePath: file.filePath, position: options.from ?? 0 });
     return new Promise((onBuffered, onFailure) => {
-      withStoredWav(this.files, file, (source, wav) => this.stream(playback, source, wav, onBuffered))
+      withStoredWav(options.files ?? this.files, file, (source, wav) => this.stream(playback, source, wav, onBuffered))
         .finally(() => this.current === playback && this.stop())
         .then(onBuffered, onFailure);
     });

@@ -1,7 +1,7 @@
 import { LIMITS } from '@/src/music/limits';
 
 import { newLayer } from './create';
-import type { Layer } from './schema';
+import type { Layer, Project, Track } from './schema';
 import { EMPTY_PAD, type BankRef, type Pad, type SampleRef } from './schema/samples';
 
 /** Starts from the root note and the loop that the sample's file named. */
@@ -39,4 +39,12 @@ export function padsOfSlices(sample: SampleRef): Pad[] {
     if (!span) return { ...EMPTY_PAD };
     return { ...EMPTY_PAD, sample, trimStart: span.start / sample.frames, trimEnd: span.end / sample.frames };
   });
+}
+
+export function trackOfLayer(project: Project, layerId: string): Track | undefined {
+  return project.tracks.find((track) => track.layers.some((layer) => layer.id === layerId));
+}
+
+export function findLayer(project: Project, layerId: string): Layer | undefined {
+  return trackOfLayer(project, layerId)?.layers.find((layer) => layer.id === layerId);
 }
