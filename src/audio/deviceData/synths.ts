@@ -1,3 +1,4 @@
+import { factoryWavetable } from '@/src/devices/synths/factoryWavetables';
 import { programOf, type Program } from '@/src/devices/synths/programs';
 import { additiveSpectrum, drawnCycle, WAVE_LAYOUT, type Additive, type Drawn } from '@/src/devices/synths/waves';
 import { SAMPLE_RATE } from '@/src/music/time';
@@ -47,4 +48,14 @@ function synthRecipe({ params }: Layer): DataRecipe {
   };
 }
 
-export const SYNTH_RECIPES: DataRecipes = { synth: synthRecipe };
+function factoryTableAsset(id?: string): AssetRequest {
+  const table = factoryWavetable(id);
+  return recipeAsset(`wavetable:${table.id}`, table.frames, (frame) => table.waveAt(frame / (table.frames - 1)));
+}
+
+function wavetableRecipe({ wavetable }: Layer): DataRecipe {
+  const asset = factoryTableAsset(wavetable && 'factory' in wavetable ? wavetable.factory : undefined);
+  return { key: asset.key, prepare: async () => ({ table: [], assets: [asset] }) };
+}
+
+export const SYNTH_RECIPES: DataRecipes = { synth: synthRecipe, wavetable: wavetableRecipe };
