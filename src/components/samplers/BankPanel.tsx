@@ -42,7 +42,7 @@ function PresetPickers({ layerId, current }: { layerId: string; current: BankRef
     });
   const disabled = presets.length === 0;
   return (
-    <View>
+    <View className="-mx-4">
       <Row
         icon="bank"
         title={current.name}

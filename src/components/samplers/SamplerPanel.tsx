@@ -70,31 +70,35 @@ export function SamplerPanel({ layerId }: { layerId: string }) {
   const sliced = params.mode === 'slices';
   return (
     <View className="gap-3">
-      <Row
-        icon="sample"
-        title={sample.name}
-        value={`${(sample.frames / sample.sampleRate).toFixed(1)} s`}
-        chevron
-        onPress={chooseSample}
-      />
+      <View className="-mx-4">
+        <Row
+          icon="sample"
+          title={sample.name}
+          value={`${(sample.frames / sample.sampleRate).toFixed(1)} s`}
+          chevron
+          onPress={chooseSample}
+        />
+      </View>
       <SliceView sample={sample} onSlices={sliced ? (markers) => run(setSlices, layerId, markers) : undefined} />
       {sliced && <SliceTools layerId={layerId} sample={sample} />}
       {(sliced || params.warp === true) && (
-        <Row
-          icon="warp"
-          title="Sample tempo"
-          trailing={
-            <NumberField
-              label="Sample tempo"
-              unit="BPM"
-              decimals={2}
-              value={warpBpmOf(sample)}
-              min={MIN_WARP_BPM}
-              max={MAX_WARP_BPM}
-              onCommit={(bpm) => run(setWarpBpm, layerId, bpm)}
-            />
-          }
-        />
+        <View className="-mx-4">
+          <Row
+            icon="warp"
+            title="Sample tempo"
+            trailing={
+              <NumberField
+                label="Sample tempo"
+                unit="BPM"
+                decimals={2}
+                value={warpBpmOf(sample)}
+                min={MIN_WARP_BPM}
+                max={MAX_WARP_BPM}
+                onCommit={(bpm) => run(setWarpBpm, layerId, bpm)}
+              />
+            }
+          />
+        </View>
       )}
       <DevicePanel ownerId={layerId} omit={sliced ? KEYS_ONLY : params.loop ? [] : LOOP_POINTS} />
     </View>
