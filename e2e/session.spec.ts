@@ -193,3 +193,18 @@ test('a damaged project is listed as such, and says why it cannot open', async (
   await expect(page.getByTestId('toast')).toContainText('Damaged');
   await expect(page.getByTestId('toast')).toBeInViewport({ ratio: 1 });
 });
+
+test('check 3: a track with three layers takes no fourth, and its keys sound', async ({ page, audio }) => {
+  const project = bareProject('Layers');
+  project.tracks[0].layers = [newLayer('synth'), newLayer('synth'), newLayer('synth')];
+  await storeProject(page, project.id, JSON.stringify(project));
+  await page.getByTestId('project-row').tap();
+  await page.getByTestId('track-0').tap();
+  await expect(button(page, 'Add layer')).toBeDisabled();
+  await expect(page.getByText('A part holds at most 3 layers.')).toBeVisible();
+  const mark = await audio.now();
+  await page.getByTestId('key-57').click({ delay: 500 });
+  expect((await audio.since(mark)).left.some((sample) => Math.abs(sample) > 0.01)).toBe(true);
+  await button(page, 'Remove layer 3').tap();
+  await expect(button(page, 'Add layer')).toBeEnabled();
+});

@@ -1,0 +1,10 @@
+import { DevicePanel } from '@/src/components/params/DevicePanel';
+import { BankPanel } from '@/src/components/samplers/BankPanel';
+import { SamplerPanel } from '@/src/components/samplers/SamplerPanel';
+import type { Layer } from '@/src/project/schema';
+
+export function LayerPanel({ layer, color }: { layer: Layer; color: string }) {
+  if (layer.device === 'sampler') return <SamplerPanel layerId={layer.id} />;
+  if (layer.device === 'sf2') return <BankPanel layerId={layer.id} />;
+  return <DevicePanel ownerId={layer.id} color={color} />;
+}
