@@ -96,6 +96,7 @@ async function importDrumSet(page: Page) {
   await page.goto('/browser');
   const files = Object.entries(DRUMS).map(([name, hz]) => toneFile(name, hz, { seconds: 0.1 }));
   await pickFiles(page, () => button(page, 'Import').tap(), files);
+  await expect(page.getByRole('heading', { name: 'My samples' })).toBeVisible();
   await button(page, 'Select').tap();
   for (const name of ['Kick', 'Snare', 'Closed hat']) await row(page, name).tap();
   await button(page, 'More for the selection').tap();

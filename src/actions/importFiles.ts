@@ -2,6 +2,7 @@ import { readBankFile } from '@/src/audio/files/bankFiles';
 import { readSampleFile } from '@/src/audio/files/readSampleFile';
 import { looksLikeZip } from '@/src/formats/package/zipReader';
 import { riffFormOf } from '@/src/formats/riff';
+import { looksLikeScala } from '@/src/formats/scala';
 import { counted } from '@/src/library/entries';
 import { newRecordFields, newSample, type LibraryRecord } from '@/src/library/records';
 import { Cancelled, Refusal } from '@/src/music/refusal';
@@ -13,6 +14,7 @@ import { addRecord } from './library/addRecords';
 import { keepingAudio } from './library/audioHolds';
 import { importPackage } from './library/importPackage';
 import { advance, stepOf, withTransfer, type Progress } from './library/transfers';
+import { importTuning } from './synths/importTuning';
 
 /** What one file became. */
 export interface Imported {
@@ -51,6 +53,11 @@ const IMPORTERS = {
     return imported(added, { presets: presets.length });
   },
 
+  async tuning(app, file) {
+    const { name, cents, listedCents } = await importTuning(file);
+    return imported(await addRecord(app, { ...newRecordFields(name), kind: 'tuning', cents }), { cents: listedCents });
+  },
+
   async package(app, file, progress) {
     const { records, project } = await withSource(await file.open(), (source) => importPackage(app, source, progress));
     if (project) return { kind: 'project', ...project };
@@ -61,13 +68,16 @@ const IMPORTERS = {
 } satisfies Record<string, Importer>;
 
 export type FileFormat = keyof typeof IMPORTERS;
+export const FILE_FORMATS = Object.keys(IMPORTERS) as FileFormat[];
 
 /** By content. A file that is nothing known is refused as a sample, which says what is accepted. */
 async function formatOf(file: IncomingFile): Promise<FileFormat> {
   return withSource(await file.open(), async (source) => {
     const head = await source.read(0, 4096);
     if (looksLikeZip(head) || /\.groovebox$/i.test(file.name)) return 'package';
-    return (await riffFormOf(source)) === 'sfbk' ? 'sf2' : 'sample';
+    const form = await riffFormOf(source);
+    if (form) return form === 'sfbk' ? 'sf2' : 'sample';
+    return looksLikeScala(head) || /\.scl$/i.test(file.name) ? 'tuning' : 'sample';
   });
 }
 

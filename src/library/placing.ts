@@ -1,11 +1,11 @@
 import { deviceOf } from '@/src/devices/catalog';
 import { LIMITS } from '@/src/music/limits';
 import { Refusal } from '@/src/music/refusal';
-import { newLayer } from '@/src/project/create';
 import type { Recipe } from '@/src/project/document';
 import { chainOf, chainOfSlot, fittedToChain, forgetDevice } from '@/src/project/edits/effects';
 import { newId } from '@/src/project/ids';
 import { allSlots, trackAt } from '@/src/project/lookup';
+import { samplerLayerFor } from '@/src/project/sampledLayers';
 import type { Project, SampleRef, Track } from '@/src/project/schema';
 
 import type { LibraryEntry } from './entries';
@@ -123,18 +123,19 @@ function placeSound(draft: Project, to: Destination, sound: Sound, nextId: NextI
   setLink(draft, to, linkFor(sound));
 }
 
-export function samplerOf(sample: SampleRef): PresetData {
-  return { form: 'layer', layer: unplaced(newLayer('sampler', { warp: sample.warpBpm !== undefined }, { sample })) };
-}
-
 function placeSample(draft: Project, to: Destination, sample: SampleRef, nextId: NextId): void {
   if (to.type === 'pad') {
     const pad = existing(layerById(draft, to.layerId)?.pads?.[to.pad]);
     Object.assign(pad, { sample, trimStart: 0, trimEnd: 1 });
   } else if (to.type === 'sample') {
-    existing(layerById(draft, to.layerId)).sample = sample;
+    const layer = existing(layerById(draft, to.layerId));
+    // These describe the old sample. The envelope and the rest of the patch stay.
+    const { params } = samplerLayerFor(sample);
+    for (const key of ['root', 'fine', 'start', 'end', 'loop', 'loopStart', 'loopEnd'])
+      layer.params[key] = params[key]!;
+    layer.sample = sample;
   } else {
-    placeSound(draft, to, { type: 'sound', data: samplerOf(sample) }, nextId);
+    placeSound(draft, to, { type: 'sound', data: { form: 'layer', layer: unplaced(samplerLayerFor(sample)) } }, nextId);
   }
 }
 

@@ -29,8 +29,7 @@ export async function playPreview(app: App, entry: LibraryEntry, from = 0): Prom
   const play = async (preview: Preview) => {
     if (turn !== turns(app).latest) return;
     const file = { name: entry.name, filePath: preview.filePath };
-    const options = { from, gain: gainOf(app, preview), files: previewOpenings(app).files };
-    await previewPlayer(app).play(file, options);
+    await previewPlayer(app).play(file, { from, gain: gainOf(app, preview), files: previewOpenings(app).files });
   };
   const state = previewStateOf(app, entry);
   if (state?.status !== 'ready') {

@@ -81,11 +81,12 @@ export function startFromScratch({ app, to }: Visit, device: string): void {
   goBack();
 }
 
-/** Shows what arrived, at the top of its folder. */
+/** Shows what arrived, at the top of its folder, unless the user has gone on browsing meanwhile. */
 export async function importHere(visit: Visit, as?: FileFormat): Promise<void> {
+  const before = visit.view.getState();
   const arrived = (await pickAndImport(visit.app, as)).at(-1);
   const entry = arrived && entryById(visit.app, arrived.id);
-  if (!entry) return;
+  if (!entry || visit.view.getState() !== before) return;
   openFolder(visit, `${entry.factory ? 'factory' : 'user'}-${entry.kind}`);
   visit.view.setState({ order: 'newest' });
 }
