@@ -23,6 +23,8 @@ function addPlayer(network, bpm) {
     running(playing) {
       player.heard.push(playing ? 'start' : 'stop');
       player.setPlaying(playing);
+      player.afterObeying?.();
+      return true;
     },
   };
   player.session = new LinkSession(machine, listener, bpm, machine.nowMicros, 0, network.random);
@@ -83,4 +85,18 @@ test('a session above 300 BPM is followed at half or quarter rate, and is not sl
   assert.deepEqual(second.heard, ['1 peers', '300 BPM', '200 BPM', '249.75 BPM']);
   assert.deepEqual(first.heard, ['1 peers']);
   assert.equal(second.guide.microsPerBeat, 4 * 60_060);
+});
+
+test("a start made straight after a peer's stop is shared, and a local stop is not", () => {
+  const network = new SimulatedNetwork();
+  const [first, second] = [addPlayer(network, 120), addPlayer(network, 120)];
+  first.setPlaying(true);
+  network.run(1);
+  second.afterObeying = () => second.setPlaying(true);
+  first.setPlaying(false);
+  network.run(1);
+  second.setPlaying(false);
+  second.session.expectTransport(undefined);
+  network.run(1);
+  assert.deepEqual(first.heard, ['1 peers', 'start']);
 });

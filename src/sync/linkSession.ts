@@ -16,7 +16,7 @@ export class LinkSession {
   private peers = 0;
   private bpm: number;
 
-  /** Unknown from a peer's start or stop until the engine has acted on it, so that it is not sent back as ours. */
+  /** A reading that differs from this, once the engine has reached the awaited guide, is our own start or stop. */
   private wasPlaying: boolean | undefined;
   private awaitedRevision = 1;
 
@@ -43,7 +43,7 @@ export class LinkSession {
     if (bpm !== this.bpm) this.listener.tempo((this.bpm = bpm));
     if (startStop?.playing) this.peerStartBeat = startStop.microbeats / MICROBEATS / this.rate;
     this.updateGuide();
-    if (startStop) this.obey(startStop.playing);
+    if (startStop) this.expectTransport(this.listener.running(startStop.playing) ? startStop.playing : undefined);
   }
 
   setTempo(bpm: number): void {
@@ -55,6 +55,12 @@ export class LinkSession {
   setOffset(offsetMicros: number): void {
     this.offsetMicros = offsetMicros;
     this.updateGuide();
+  }
+
+  /** The commands sent so far leave the transport like this, which is no news for peers. Undefined accepts either. */
+  expectTransport(playing: boolean | undefined): void {
+    this.wasPlaying = playing;
+    this.awaitedRevision = this.sendGuide();
   }
 
   beatPhase(): BeatPhase | undefined {
@@ -87,12 +93,6 @@ export class LinkSession {
     if (playing && revision === this.guide?.revision && Math.abs(driftMicros) > MAX_DRIFT_MICROS) {
       this.node.setPhase(beat * this.rate, quantum, heardAtMicros);
     }
-  }
-
-  private obey(playing: boolean): void {
-    this.listener.running(playing);
-    this.wasPlaying = undefined;
-    this.awaitedRevision = this.sendGuide();
   }
 
   private updateGuide(): void {

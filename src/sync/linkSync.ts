@@ -50,6 +50,10 @@ export class LinkSync implements TempoSync {
     this.session?.setOffset(this.offsetMicros);
   }
 
+  keepStopLocal(): void {
+    this.session?.expectTransport(undefined);
+  }
+
   beatPhase(): BeatPhase | undefined {
     return this.session?.beatPhase();
   }

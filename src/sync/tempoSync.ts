@@ -2,8 +2,8 @@ export interface TempoSyncListener {
   peers(count: number): void;
   /** The session's tempo, when a peer has changed it. It may be above what the app can play: see `playableTempo`. */
   tempo(bpm: number): void;
-  /** A peer started or stopped. The listener is expected to do the same to the transport before it returns. */
-  running(playing: boolean): void;
+  /** A peer started or stopped. Returns whether the transport has been told to do the same. */
+  running(playing: boolean): boolean;
 }
 
 /** Where the music is at one instant of the engine's clock. */
@@ -22,6 +22,8 @@ export interface TempoSync {
   setTempo(bpm: number): void;
   /** For a delay after the output that the device does not report. Positive values make the app play earlier. */
   setOffsetMs(offsetMs: number): void;
+  /** Call it just after a stop that the player did not ask for, so that the others play on. */
+  keepStopLocal(): void;
   /** Nothing while disabled. */
   beatPhase(): BeatPhase | undefined;
 }
@@ -31,6 +33,7 @@ export class SoloTempoSync implements TempoSync {
   enabled = false;
   tempo = 0;
   offsetMs = 0;
+  localStops = 0;
 
   constructor(readonly listener: TempoSyncListener) {}
 
@@ -51,6 +54,10 @@ export class SoloTempoSync implements TempoSync {
 
   setOffsetMs(offsetMs: number): void {
     this.offsetMs = offsetMs;
+  }
+
+  keepStopLocal(): void {
+    this.localStops++;
   }
 
   beatPhase(): undefined {

@@ -35,6 +35,7 @@ test("an opened project sets the tempo when alone, and takes the session's with 
   app.document.open({ ...bareProject('Fast'), tempo: 170 });
   await Promise.resolve();
   assert.deepEqual([app.document.project.tempo, sync.tempo], [70, 70]);
+  assert.equal(sync.localStops, 2);
 });
 
 test('a peer starts and stops the transport', async () => {

@@ -6,7 +6,7 @@ import { createSyncEngine } from '@/src/sync/syncEngine';
 import type { TempoSync, TempoSyncListener } from '@/src/sync/tempoSync';
 
 import { attempt, perApp, report, type App } from '../app';
-import { playGrid, stop } from '../transport';
+import { togglePlay } from '../transport';
 
 export const SYNC_UNAVAILABLE = 'A browser cannot reach the local network. Tempo sync needs the phone or tablet app.';
 
@@ -37,11 +37,13 @@ function takeSessionTempo(app: App): void {
   if (app.document.isOpen) app.document.amend((draft) => void (draft.tempo = tempo));
 }
 
-function followRunning(app: App, playing: boolean): void {
-  if (!app.document.isOpen) return;
-  if (playing) playGrid(app);
-  else if (app.engine.status().launch.playing) stop(app);
+function followRunning(app: App, playing: boolean): boolean {
+  if (!app.document.isOpen) return false;
+  if (playing !== app.engine.status().launch.playing) togglePlay(app);
+  // That status may be a moment old, and these do nothing where it was right.
+  if (playing) app.engine.start({ song: false });
   else app.engine.stop();
+  return true;
 }
 
 function createLinkSync(app: App, listener: TempoSyncListener): TempoSync {
@@ -60,7 +62,7 @@ export function connectTempoSync(app: App, create = createLinkSync) {
       state.setState({ sessionTempo });
       takeSessionTempo(app);
     },
-    running: (playing) => void attempt(app, () => followRunning(app, playing)),
+    running: (playing) => followRunning(app, playing),
   });
 
   async function switchTo(enabled: boolean): Promise<void> {
@@ -73,6 +75,7 @@ export function connectTempoSync(app: App, create = createLinkSync) {
 
   const stopWatchingProject = app.document.store.subscribe(({ project }, before) => {
     const { peers, sessionTempo } = state.getState();
+    if (project?.id !== before.project?.id) sync.keepStopLocal();
     if (!project || project.tempo === playableTempo(sessionTempo)) return;
     // Opening a project must not change the tempo for everyone else. The amendment waits until it has opened.
     if (peers > 0 && project.id !== before.project?.id) return void Promise.resolve().then(() => takeSessionTempo(app));
@@ -86,6 +89,11 @@ export function connectTempoSync(app: App, create = createLinkSync) {
     if (syncEnabled !== before.syncEnabled) void attempt(app, () => switchTo(syncEnabled));
   });
 
+  // A phone call must not stop the band.
+  const stopWatchingOutput = app.engine.listen({
+    output: (output) => (output === 'interrupted' || output === 'failed') && sync.keepStopLocal(),
+  });
+
   sync.setOffsetMs(app.settings.getState().syncOffsetMs);
   if (app.settings.getState().syncEnabled) void attempt(app, () => switchTo(true));
 
@@ -94,6 +102,7 @@ export function connectTempoSync(app: App, create = createLinkSync) {
     close(): Promise<void> {
       stopWatchingProject();
       stopWatchingSettings();
+      stopWatchingOutput();
       return switchTo(false);
     },
   };
