@@ -55,3 +55,9 @@ export function placeName(tick: number, timeSig: string): string {
   );
   return parts.slice(0, tick % bar === 0 ? 1 : tick % beat === 0 ? 2 : 3).join('.');
 }
+
+/** Such as “bar 5” or “bars 1 to 4”: every bar that the range touches. */
+export function barsName({ startTick, endTick }: TickRange, timeSig: string): string {
+  const [first, last] = [Math.floor(startTick / ticksPerBar(timeSig)) + 1, Math.ceil(endTick / ticksPerBar(timeSig))];
+  return first === last ? `bar ${first}` : `bars ${first} to ${last}`;
+}

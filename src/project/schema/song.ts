@@ -40,9 +40,11 @@ export const clipSchema = z.object({
 });
 export type Clip = z.infer<typeof clipSchema>;
 
+export const LAST_BAR = 8192;
+
 /** Bars count from 1 and may be fractional. */
-const barSchema = z.number().min(1).max(8192, 'A song has at most 8,192 bars');
-const lengthBarsSchema = z.number().positive().max(8192);
+const barSchema = z.number().min(1).max(LAST_BAR, 'A song has at most 8,192 bars');
+const lengthBarsSchema = z.number().positive().max(LAST_BAR);
 
 /** A clip on the timeline. It loops to fill its length. Those on one track never overlap. */
 export const placementSchema = z.object({
