@@ -15,6 +15,7 @@ import { keepingAudio } from './library/audioHolds';
 import { importPackage } from './library/importPackage';
 import { advance, stepOf, withTransfer, type Progress } from './library/transfers';
 import { importTuning } from './synths/importTuning';
+import { importWavetable } from './synths/importWavetable';
 
 /** What one file became. */
 export interface Imported {
@@ -51,6 +52,13 @@ const IMPORTERS = {
     const fields = { filePath, presetCount: presets.length, firstPreset: { bank, program, presetName } };
     const added = await addRecord(app, { ...newRecordFields(name), kind: 'bank', ...fields });
     return imported(added, { presets: presets.length });
+  },
+
+  async wavetable(app, file, progress) {
+    const { name, filePath, frames } = await importWavetable(app, file, progress);
+    return imported(await addRecord(app, { ...newRecordFields(name), kind: 'wavetable', filePath, frames }), {
+      frames,
+    });
   },
 
   async tuning(app, file) {

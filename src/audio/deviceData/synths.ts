@@ -1,9 +1,12 @@
 import { factoryWavetable } from '@/src/devices/synths/factoryWavetables';
 import { programOf, type Program } from '@/src/devices/synths/programs';
 import { additiveSpectrum, drawnCycle, WAVE_LAYOUT, type Additive, type Drawn } from '@/src/devices/synths/waves';
+import { readFrames } from '@/src/formats/wav';
 import { SAMPLE_RATE } from '@/src/music/time';
 import type { Layer } from '@/src/project/schema';
 
+import { pcmFields } from '../files/pcmChunks';
+import { damagedFile, withStoredWav, type NamedFile } from '../files/storedFiles';
 import type { AssetRequest, DataRecipe, DataRecipes } from './types';
 
 const SAWS_PER_OSCILLATOR = 2;
@@ -53,8 +56,22 @@ function factoryTableAsset(id?: string): AssetRequest {
   return recipeAsset(`wavetable:${table.id}`, table.frames, (frame) => table.waveAt(frame / (table.frames - 1)));
 }
 
+function storedTableAsset(table: NamedFile & { frames: number }): AssetRequest {
+  const { waveCycleFrames } = WAVE_LAYOUT;
+  return wavesAsset(`wavetable:${table.filePath}:${table.frames}`, table.frames, ({ asset, files, send }) =>
+    withStoredWav(files, table, async (source, wav) => {
+      if (wav.frames !== table.frames * waveCycleFrames) throw damagedFile(table);
+      for (let wave = 0; wave < table.frames; wave++) {
+        const pcm = await readFrames(source, wav, wave * waveCycleFrames, waveCycleFrames);
+        await send({ op: 'decodeWave', asset, wave, ...pcmFields(wav, pcm) });
+      }
+    }),
+  );
+}
+
 function wavetableRecipe({ wavetable }: Layer): DataRecipe {
-  const asset = factoryTableAsset(wavetable && 'factory' in wavetable ? wavetable.factory : undefined);
+  const asset =
+    wavetable && 'filePath' in wavetable ? storedTableAsset(wavetable) : factoryTableAsset(wavetable?.factory);
   return { key: asset.key, prepare: async () => ({ table: [], assets: [asset] }) };
 }
 
