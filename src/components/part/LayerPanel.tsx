@@ -1,9 +1,13 @@
 import { DevicePanel } from '@/src/components/params/DevicePanel';
 import { BankPanel } from '@/src/components/samplers/BankPanel';
 import { SamplerPanel } from '@/src/components/samplers/SamplerPanel';
+import { SynthPanel } from '@/src/components/synths/SynthPanel';
+import { WavetablePanel } from '@/src/components/synths/WavetablePanel';
 import type { Layer } from '@/src/project/schema';
 
 export function LayerPanel({ layer, color }: { layer: Layer; color: string }) {
+  if (layer.device === 'synth') return <SynthPanel layerId={layer.id} />;
+  if (layer.device === 'wavetable') return <WavetablePanel layerId={layer.id} />;
   if (layer.device === 'sampler') return <SamplerPanel layerId={layer.id} />;
   if (layer.device === 'sf2') return <BankPanel layerId={layer.id} />;
   return <DevicePanel ownerId={layer.id} color={color} />;

@@ -5,6 +5,7 @@ import { ChannelPanel } from '@/src/components/mixer/ChannelPanel';
 import { presetMenu } from '@/src/components/presets/presetMenu';
 import { goBack } from '@/src/components/shell/navigation';
 import { UndoRedo } from '@/src/components/shell/UndoRedo';
+import { TuningPanel } from '@/src/components/synths/TuningPanel';
 import { TransportBar } from '@/src/components/transport/TransportBar';
 import { AutomationArm } from '@/src/components/recording/AutomationArm';
 import { useApp } from '@/src/hooks/useApp';
@@ -36,6 +37,7 @@ export function PartScreen({ trackIndex }: { trackIndex: number }) {
         {short && keys}
         <Layers track={track} />
         <ChannelPanel channel={{ kind: 'track', index: trackIndex }} />
+        <TuningPanel trackIndex={trackIndex} />
       </ScrollBody>
       {!short && keys}
       <TransportBar extra={<AutomationArm />} />
