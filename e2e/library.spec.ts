@@ -97,6 +97,9 @@ async function importDrumSet(page: Page) {
   const files = Object.entries(DRUMS).map(([name, hz]) => toneFile(name, hz, { seconds: 0.1 }));
   await pickFiles(page, () => button(page, 'Import').tap(), files);
   await expect(page.getByRole('heading', { name: 'My samples' })).toBeVisible();
+  // The toast slides in over the header, and would take the next tap.
+  await expect(page.getByText('Imported 3 files')).toBeInViewport();
+  await expect(page.getByText('Imported 3 files')).not.toBeInViewport();
   await button(page, 'Select').tap();
   for (const name of ['Kick', 'Snare', 'Closed hat']) await row(page, name).tap();
   await button(page, 'More for the selection').tap();

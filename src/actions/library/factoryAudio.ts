@@ -1,4 +1,6 @@
+import type { EngineLink } from '@/src/audio/engineHost';
 import { readSampleFile, type ImportedSample } from '@/src/audio/files/readSampleFile';
+import type { AudioFileTools } from '@/src/audio/files/storedFiles';
 import { FACTORY_SAMPLE_BY_ID } from '@/src/library/factory';
 import { Refusal } from '@/src/music/refusal';
 
@@ -6,11 +8,39 @@ import { perApp, type App } from '../app';
 
 const adoptions = perApp(() => new Map<string, Promise<ImportedSample>>());
 
+/** A drum set's samples are copied together, and starting a scratch engine for each would take longer than the copying. */
+const sharedTools = perApp((app): AudioFileTools => {
+  let users = 0;
+  let link: Promise<EngineLink> | undefined;
+  let release = () => {};
+  const open = () =>
+    new Promise<EngineLink>((resolve, reject) => {
+      const released = new Promise<void>((done) => (release = done));
+      const lend = (tools: EngineLink) => {
+        resolve(tools);
+        return released;
+      };
+      app.engine.withTools(lend).catch(reject);
+    });
+  async function withTools<T>(work: (tools: EngineLink) => Promise<T>): Promise<T> {
+    users++;
+    try {
+      return await work(await (link ??= open()));
+    } finally {
+      if (--users === 0) {
+        release();
+        link = undefined;
+      }
+    }
+  }
+  return { files: app.files, engine: { withTools } };
+});
+
 async function copyIntoStore(app: App, id: string): Promise<ImportedSample> {
   const factory = FACTORY_SAMPLE_BY_ID.get(id);
   const source = factory && (await app.platform.openBundled(`${id}.wav`));
   if (!source) throw new Refusal('A factory sample is missing', `“${factory?.name ?? id}” is not part of this build.`);
-  const { sample, peak } = await readSampleFile(app, { name: id, open: async () => source });
+  const { sample, peak } = await readSampleFile(sharedTools(app), { name: id, open: async () => source });
   const { warpBpm: guessed, ...audio } = sample;
   const { name, warpBpm, slices = [] } = factory;
   return { sample: { ...audio, sampleId: id, name, slices, ...(warpBpm && { warpBpm }) }, peak };
