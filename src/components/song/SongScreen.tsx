@@ -10,7 +10,6 @@ import type { Project } from '@/src/project/schema';
 import { EditorBars } from '../canvas/EditorBars';
 import { useCanvas } from '../canvas/useCanvas';
 import { ExportDialog } from '../export/ExportDialog';
-import { useCaptureMenu } from '../recording/useCaptureMenu';
 import { ProjectFrame } from '../shell/ProjectFrame';
 import { SongCanvas } from './SongCanvas';
 import { songCommands } from './songCommands';
@@ -23,10 +22,7 @@ export function SongScreen() {
   const canvas = useCanvas();
   const [editing] = useState((): SongEditing => ({ app, viewport: canvas.viewport, preview: createSongPreview() }));
   const [isExporting, setExporting] = useState(false);
-  const menu: MenuItem[] = [
-    { label: 'Export audio', icon: 'export', onPress: () => setExporting(true) },
-    ...useCaptureMenu(),
-  ];
+  const menu: MenuItem[] = [{ label: 'Export audio', icon: 'export', onPress: () => setExporting(true) }];
 
   return (
     <ProjectFrame tab="song" menu={menu}>

@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-
 import type { App } from '@/src/actions/app';
 import { addPoint, deletePoint } from '@/src/actions/automation/lanes';
 import { keepPerformance, recordOverRange } from '@/src/actions/capture/capture';
@@ -14,7 +12,8 @@ import { isPlacement, regionById, songEndTick, type Region } from '@/src/project
 import { rangeFrom, rangeOfBars, type TickRange } from '@/src/project/edits/spans';
 import type { Project } from '@/src/project/schema';
 
-import { offerAppending, offerAutomation, openClip } from './songMenus';
+import { openClip, showTab } from '../shell/navigation';
+import { offerAppending, offerAutomation } from './songMenus';
 import { rowOfTarget, songRows } from './songRows';
 import type { SongEditing } from './songTools';
 
@@ -60,7 +59,7 @@ function rangeCommands(editing: SongEditing, project: Project, range: TickRange,
   const isLooped = project.songLoop.enabled && loop.startTick === range.startTick && loop.endTick === range.endTick;
   const recordOver = () => {
     recordOverRange(app, range);
-    router.navigate(`/project/${project.id}`);
+    showTab(app, 'session');
   };
   const offerDeleting = () =>
     showMenu({

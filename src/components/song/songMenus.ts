@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-
 import type { App } from '@/src/actions/app';
 import { addLane, clearLane, deleteLane, setPlaysInGrid } from '@/src/actions/automation/lanes';
 import { appendScene, placeClip, placeNewClip, placeOnDeckB, setSongScene } from '@/src/actions/song/regions';
@@ -9,13 +7,10 @@ import { barOfTick } from '@/src/music/time';
 import { clipsOfScene, sceneBars } from '@/src/project/edits/song';
 import { paramOwners, targetOf, type ParamOwner } from '@/src/project/targets';
 
+import { openClip } from '../shell/navigation';
 import type { RowContent } from './songRows';
 
 const barCount = (bars: number) => (bars === 1 ? '1 bar' : `${bars} bars`);
-
-export function openClip(app: App, clipId: string): void {
-  router.push(`/project/${app.document.project.id}/clip/${clipId}`);
-}
 
 function offerScenes(app: App, title: string, choose: (scene: number) => void): void {
   const { project } = app.document;
