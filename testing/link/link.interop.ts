@@ -99,6 +99,7 @@ for (const role of ['founder', 'joiner']) {
       await sleep(200);
       assert.ok(peers.every((peer) => peer.state().playing));
       playGrid(us.app);
+      await until('we play', us.isPlaying);
 
       await Promise.all(peers.map((peer) => peer.quit()));
       await until('we are alone', () => us.peers() === 0);
