@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { bareProject, newLayer } from '@/src/project/create';
 import { EMPTY_PAD, type Pad } from '@/src/project/schema/samples';
-import { between, centsBetween, largestStep, maxDifference, peak, pitchHz } from '@/testing/measure';
+import { between, centsBetween, db, largestStep, levelAt, maxDifference, peak, pitchHz } from '@/testing/measure';
 import { openRig } from '@/testing/rig';
 import { storedSample, tone } from '@/testing/sampleFiles';
 
@@ -61,4 +61,51 @@ test('a missing sample is silence and a message that names it', async () => {
   rig.engine.playNote(0, 36, 127);
   assert.equal(peak((await rig.play(0.1)).left), 0);
   assert.match(rig.problems[0]!.message, /“Test” is missing/);
+});
+
+test('a reversed pad plays its trimmed part from the end', async () => {
+  const audio = Float32Array.from([...tone(200, 0.1), ...tone(800, 0.1), ...tone(3000, 0.2)]);
+  const rig = await drumRig(audio, [{ reverse: true, trimEnd: 0.5 }]);
+  await rig.open();
+  rig.engine.playNote(0, 36, 127);
+  const { left } = await rig.play(0.3);
+  assert.ok(Math.abs(pitchHz(between(left, 0.005, 0.095)) - 800) < 2);
+  assert.ok(Math.abs(pitchHz(between(left, 0.105, 0.195)) - 200) < 2);
+  assert.ok(peak(between(left, 0.205, 0.3)) < 1e-6);
+});
+
+test('a gated pad sounds while it is held, and ends without a click', async () => {
+  const rig = await drumRig(tone(100, 1), [{ mode: 'gate' }]);
+  await rig.open();
+  rig.engine.playNote(0, 36, 127);
+  assert.ok(peak(between((await rig.play({ frames: 128 * 76 })).left, 0.15, 0.2)) > 0.3);
+  rig.engine.playNote(0, 36, 0);
+  const { left } = await rig.play(0.1);
+  assert.ok(peak(left) > 0.1 && largestStep(left) < 0.01);
+  assert.equal(peak(between(left, 0.01, 0.1)), 0);
+});
+
+test('a pad falls by 60 dB in its decay time', async () => {
+  const rig = await drumRig(tone(1000, 1), [{ decaySec: 0.4 }]);
+  await rig.open();
+  rig.engine.playNote(0, 36, 127);
+  const { left } = await rig.play(0.5);
+  const fall = db(peak(between(left, 0.41, 0.42)) / peak(between(left, 0.01, 0.02)));
+  assert.ok(Math.abs(fall + 60) < 0.2, `${fall} dB`);
+});
+
+test('a choke spares other groups, and pads in none', async () => {
+  const rig = await drumRig(tone(200, 1), [
+    { chokeGroup: 1 },
+    { chokeGroup: 2, tuneSemitones: 12 },
+    { tuneSemitones: 24 },
+    { chokeGroup: 1, tuneSemitones: -12 },
+  ]);
+  await rig.open();
+  for (const pitch of [36, 37, 38]) rig.engine.playNote(0, pitch, 80);
+  await rig.play(0.02);
+  rig.engine.playNote(0, 39, 80);
+  const heard = between((await rig.play(0.12)).left, 0.02, 0.12);
+  assert.ok(levelAt(heard, 200) < 0.001);
+  for (const hz of [100, 400, 800]) assert.ok(levelAt(heard, hz) > 0.1, `${hz} Hz`);
 });

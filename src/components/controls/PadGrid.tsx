@@ -7,6 +7,7 @@ import { blend } from '@/src/theme/color';
 import { clamp } from '@/src/music/units';
 
 import { activation, toggled } from './assistive';
+import { Icon } from './Icon';
 import { Label } from './Label';
 import { TouchSurface } from './TouchSurface';
 import { useHeldKeys } from './useHeldKeys';
@@ -15,6 +16,7 @@ export interface PadFace {
   label: string;
   color?: string;
   empty?: boolean;
+  locked?: boolean;
 }
 
 interface PadGridProps {
@@ -46,13 +48,13 @@ export function PadGrid({ pads, selected, lights, onPadDown, onPadUp }: PadGridP
       onFingerUp={(finger) => keys.lift(finger)}
       className="min-h-44 flex-1"
     >
-      {pads.map(({ label, color = colors.accent, empty }, pad) => (
+      {pads.map(({ label, color = colors.accent, empty, locked }, pad) => (
         <View
           key={pad}
           {...activation(() => keys.strike(pad))}
           {...toggled(selected === undefined ? undefined : pad === selected)}
           testID={`pad-${pad}`}
-          aria-label={`Pad ${pad + 1}, ${label || 'empty'}`}
+          aria-label={`Pad ${pad + 1}, ${label || 'empty'}${locked ? ', locked' : ''}`}
           className="absolute h-1/4 w-1/4 p-[3px]"
           style={{ left: `${(pad % SIDE) * 25}%`, bottom: `${Math.floor(pad / SIDE) * 25}%` }}
         >
@@ -64,6 +66,11 @@ export function PadGrid({ pads, selected, lights, onPadDown, onPadUp }: PadGridP
             }}
           >
             <PadLight pad={pad} color={color} down={down} lights={lights} />
+            {locked && (
+              <View className="absolute right-1 top-1">
+                <Icon name="lock" size={12} />
+              </View>
+            )}
             <Label variant="tool" weight="semibold" tone={empty ? 'muted' : 'ink'} numberOfLines={2}>
               {label}
             </Label>

@@ -5,7 +5,10 @@ import { SynthPanel } from '@/src/components/synths/SynthPanel';
 import { WavetablePanel } from '@/src/components/synths/WavetablePanel';
 import type { Layer } from '@/src/project/schema';
 
-export function LayerPanel({ layer, color }: { layer: Layer; color: string }) {
+import { DrumSetPanel } from './DrumSetPanel';
+
+export function LayerPanel({ layer, pad, color }: { layer: Layer; pad: number; color: string }) {
+  if (layer.pads) return <DrumSetPanel place={{ layerId: layer.id, pad }} pads={layer.pads} color={color} />;
   if (layer.device === 'synth') return <SynthPanel layerId={layer.id} />;
   if (layer.device === 'wavetable') return <WavetablePanel layerId={layer.id} />;
   if (layer.device === 'sampler') return <SamplerPanel layerId={layer.id} />;

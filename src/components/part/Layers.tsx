@@ -1,23 +1,28 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { removeLayer } from '@/src/actions/layers';
 import { openBrowser } from '@/src/components/browser/openBrowser';
-import { RoundButton, Row, Section } from '@/src/components/controls';
+import { Hairline, RoundButton, Row, Section } from '@/src/components/controls';
 import { PresetBar } from '@/src/components/presets/PresetBar';
 import { findDevice } from '@/src/devices/catalog';
 import { useAction } from '@/src/hooks/useApp';
 import { LIMITS } from '@/src/music/limits';
-import type { Track } from '@/src/project/schema';
+import type { Layer, Track } from '@/src/project/schema';
 import { swatch } from '@/src/theme/swatches';
 
 import { LayerPanel } from './LayerPanel';
 
+interface LayersProps {
+  track: Track;
+  chosen: Layer | undefined;
+  onChoose: (layerId: string) => void;
+  /** The pad to show, if the chosen layer is a drum set. */
+  pad: number;
+}
+
 /** A part's instruments, and the controls of the chosen one. */
-export function Layers({ track: { index: trackIndex, layers, color } }: { track: Track }) {
+export function Layers({ track: { index: trackIndex, layers, color }, chosen, onChoose, pad }: LayersProps) {
   const run = useAction();
-  const [chosenId, choose] = useState<string>();
-  const chosen = layers.find((layer) => layer.id === chosenId) ?? layers[0];
   const full = layers.length >= LIMITS.layers;
   return (
     <>
@@ -27,7 +32,7 @@ export function Layers({ track: { index: trackIndex, layers, color } }: { track:
             key={layer.id}
             title={`${slot + 1}. ${findDevice(layer.device)?.name ?? 'Unavailable'}`}
             icon={layer === chosen ? 'checked' : 'unchecked'}
-            onPress={() => choose(layer.id)}
+            onPress={() => onChoose(layer.id)}
             trailing={
               <RoundButton
                 icon="delete"
@@ -49,10 +54,10 @@ export function Layers({ track: { index: trackIndex, layers, color } }: { track:
       {chosen && (
         <View key={chosen.id} className="gap-2 rounded-group bg-card p-4">
           <View className="-mx-4 -mt-3">
-            {' '}
-            <PresetBar subject={{ type: 'layer', layerId: chosen.id }} />
+            <PresetBar subject={{ type: 'layer', layerId: chosen.id }} label={chosen.pads ? 'Drum set' : undefined} />
+            <Hairline />
           </View>
-          <LayerPanel layer={chosen} color={swatch(color)} />
+          <LayerPanel layer={chosen} pad={pad} color={swatch(color)} />
         </View>
       )}
     </>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Screen, ScreenHeader, ScrollBody } from '@/src/components/controls';
@@ -15,12 +16,18 @@ import { trackAt } from '@/src/project/lookup';
 
 import { Layers } from './Layers';
 import { PartKeys } from './PartKeys';
+import { PartPads } from './PartPads';
 
 export function PartScreen({ trackIndex }: { trackIndex: number }) {
   const app = useApp();
-  const { short } = useWindowShape();
+  const { short, wide } = useWindowShape();
   const track = useProject((project) => trackAt(project, trackIndex));
-  const keys = track.layers.length > 0 && (
+  const [chosenId, choose] = useState<string>();
+  const [pad, choosePad] = useState(0);
+  const chosen = track.layers.find((layer) => layer.id === chosenId) ?? track.layers[0];
+  const pads = chosen?.pads && <PartPads track={track} pads={chosen.pads} selected={pad} onSelect={choosePad} />;
+  const padsBeside = short || wide;
+  const keys = chosen && !pads && (
     <View className="w-full max-w-[720px] self-center px-2 pt-2">
       <PartKeys track={track} />
     </View>
@@ -33,12 +40,15 @@ export function PartScreen({ trackIndex }: { trackIndex: number }) {
         right={<UndoRedo />}
         onDone={goBack}
       />
-      <ScrollBody>
-        {short && keys}
-        <Layers track={track} />
-        <ChannelPanel channel={{ kind: 'track', index: trackIndex }} />
-        <TuningPanel trackIndex={trackIndex} />
-      </ScrollBody>
+      <View className={`flex-1 ${padsBeside ? 'flex-row-reverse' : ''}`}>
+        <ScrollBody>
+          {short && keys}
+          <Layers track={track} chosen={chosen} onChoose={choose} pad={pad} />
+          <ChannelPanel channel={{ kind: 'track', index: trackIndex }} />
+          {!pads && <TuningPanel trackIndex={trackIndex} />}
+        </ScrollBody>
+        {pads && <View className={padsBeside ? 'max-h-[460px] w-[38%] py-1 pl-3' : 'h-56 px-3 py-1.5'}>{pads}</View>}
+      </View>
       {!short && keys}
       <TransportBar extra={<AutomationArm />} />
     </Screen>
