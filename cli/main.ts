@@ -4,8 +4,7 @@ import path from 'node:path';
 import { generateAll } from '@/scripts/generated';
 import type { App } from '@/src/actions/app';
 import { createApp } from '@/src/actions/createApp';
-import { starterProject } from '@/src/actions/library/starter';
-import { addProject } from '@/src/actions/projects';
+import { createProject } from '@/src/actions/projects';
 import { Refusal } from '@/src/music/refusal';
 import { createPlatform } from '@/src/platform/createPlatform.node';
 
@@ -13,17 +12,21 @@ import { exportCommand } from './commands/export';
 import { importCommand } from './commands/import';
 import { kitCommand } from './commands/kit';
 import { listCommand } from './commands/list';
+import { playCommand } from './commands/play';
 import { presetCommand } from './commands/preset';
+import { syncCommand } from './commands/sync';
 
-type Command = (app: App, home: string, args: string[]) => Promise<object> | AsyncIterable<object>;
+type Command = (app: App, home: string, args: string[]) => Promise<object | void> | AsyncIterable<object>;
 
 const COMMANDS = new Map<string, Command>([
-  ['new', async (app) => ({ id: (await addProject(app, await starterProject(app, 'New project'))).id })],
+  ['new', async (app) => ({ id: (await createProject(app)).id })],
   ['list', listCommand],
   ['import', importCommand],
+  ['play', playCommand],
   ['export', exportCommand],
   ['kit', kitCommand],
   ['preset', presetCommand],
+  ['sync', syncCommand],
 ]);
 
 function print(line: object): void {
@@ -41,7 +44,7 @@ async function main([flag, folder, name = '', ...args]: string[]): Promise<void>
   const app = await createApp(createPlatform(home), (notice) => console.error(notice.title), { interactive: false });
   try {
     const result = command(app, home, args);
-    for await (const line of Symbol.asyncIterator in result ? result : [result]) print(line);
+    for await (const line of Symbol.asyncIterator in result ? result : [result]) if (line) print(line);
   } finally {
     app.close();
   }

@@ -18,6 +18,9 @@ export interface ChunkOptions {
   speakerBufferFrames?: number;
 }
 
+/** The engine renders whole blocks, so an untimed command takes effect at a multiple of this. */
+export const BLOCK_FRAMES = 128;
+
 const SUMMARY_BYTES = 3 * Float64Array.BYTES_PER_ELEMENT;
 
 /** Only for an engine that no device clocks. */

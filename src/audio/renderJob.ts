@@ -9,12 +9,11 @@ import { CommandSender } from './commandSender';
 import type { EngineLink } from './engineHost';
 import { DocumentMirror } from './mirror/documentMirror';
 import { doublesOf } from './protocol';
-import { renderFrames, type RenderedChunk } from './renderFrames';
+import { BLOCK_FRAMES, renderFrames, type RenderedChunk } from './renderFrames';
 import { IDLE_STATUS, readStatus } from './telemetry';
 
 const CHUNK_FRAMES = 32_768;
 const TAIL_CHUNK_FRAMES = 8192;
-const BLOCK_FRAMES = 128;
 
 export interface RenderContext {
   link: EngineLink;
