@@ -6,6 +6,7 @@ import { COMMANDS, FAULTS } from '../src/audio/commands';
 import type { CommandTable, FieldType } from '../src/audio/commands/fields';
 import { EVENT_FIELDS, EVENT_TYPES, STATUS_FIELDS } from '../src/audio/commands/replies';
 import { DEVICES } from '../src/devices/catalog';
+import { WAVE_LAYOUT } from '../src/devices/synths/waves';
 import type { DeviceSpec } from '../src/devices/types';
 import { FIRST_PAD_NOTE, LIMITS } from '../src/music/limits';
 import { TICKS_PER_QUARTER } from '../src/music/time';
@@ -29,7 +30,13 @@ const constant = (name: string) => `k${pascal(name)}`;
 const commands = Object.entries(COMMANDS as CommandTable);
 
 function constantsHeader(): string[] {
-  const values = { ...LIMITS, firstPadNote: FIRST_PAD_NOTE, ticksPerQuarter: TICKS_PER_QUARTER, silentDb: SILENT_DB };
+  const values = {
+    ...LIMITS,
+    ...WAVE_LAYOUT,
+    firstPadNote: FIRST_PAD_NOTE,
+    ticksPerQuarter: TICKS_PER_QUARTER,
+    silentDb: SILENT_DB,
+  };
   const status = Object.entries(STATUS_FIELDS).map(([name, size]) => `double ${name}${size > 1 ? `[${size}]` : ''};`);
   return [
     'namespace gb {',

@@ -1,6 +1,5 @@
 import { LIMITS } from '@/src/music/limits';
 import { Refusal } from '@/src/music/refusal';
-import { bareProject } from '@/src/project/create';
 import { applyRecipe, type Recipe } from '@/src/project/document';
 import { newUuid } from '@/src/project/ids';
 import { asName, type Project } from '@/src/project/schema';
@@ -9,6 +8,7 @@ import { projectPath, readProject, writeProject } from '@/src/storage/projects';
 
 import { perApp, type App } from './app';
 import { autosave } from './autosave';
+import { starterProject } from './library/starter';
 import { dropFromList, noteInList, projectList, refreshProjectList } from './projectList';
 
 export { projectList, refreshProjectList };
@@ -81,7 +81,7 @@ export async function addProject(app: App, source: Project): Promise<Project> {
 }
 
 export async function createProject(app: App): Promise<Project> {
-  return addProject(app, bareProject('New project'));
+  return addProject(app, await starterProject(app, 'New project'));
 }
 
 /** Resolves once its sounds have loaded. */

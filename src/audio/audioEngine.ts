@@ -106,6 +106,6 @@ export interface AudioEngine {
   /** For features with commands of their own, such as previews and tempo sync. Goes to the live engine, in order. */
   request(...commands: Command[]): Promise<Uint8Array>;
   /** Lends a scratch engine, away from the audio and the screen, for work on audio files. */
-  withTools<T>(use: (tools: EngineLink) => Promise<T>): Promise<T>;
+  withTools<T>(work: (tools: EngineLink) => Promise<T>): Promise<T>;
   close(): void;
 }

@@ -183,10 +183,10 @@ export class HostedEngine implements AudioEngine {
     return this.sender.request(...commands);
   }
 
-  async withTools<T>(use: (tools: EngineLink) => Promise<T>): Promise<T> {
+  async withTools<T>(work: (tools: EngineLink) => Promise<T>): Promise<T> {
     const link = await this.host.openOffline();
     try {
-      return await use(link);
+      return await work(link);
     } finally {
       link.close();
     }

@@ -64,7 +64,7 @@ export function createMemoryEngine(files: FileStore): MemoryEngine {
     poll: async () => status,
     latencySec: () => 0,
     request: emptyReply,
-    withTools: (use) => use({ call: emptyReply, close() {} }),
+    withTools: (work) => work({ call: emptyReply, close() {} }),
     listen(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

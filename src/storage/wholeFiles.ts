@@ -2,20 +2,20 @@ import { strFromU8, strToU8 } from 'fflate';
 
 import type { ByteSource, FileDraft, FileStore } from './fileStore';
 
-/** Runs `use` on a source and closes it afterwards. */
-export async function withSource<T>(source: ByteSource, use: (source: ByteSource) => Promise<T>): Promise<T> {
+/** Runs `work` on a source and closes it afterwards. */
+export async function withSource<T>(source: ByteSource, work: (source: ByteSource) => Promise<T>): Promise<T> {
   try {
-    return await use(source);
+    return await work(source);
   } finally {
     await source.close();
   }
 }
 
-/** Runs `use` on a new draft. Unless `use` commits it, nothing is left behind. */
-export async function withDraft<T>(files: FileStore, use: (draft: FileDraft) => Promise<T>): Promise<T> {
+/** Runs `work` on a new draft. Unless `work` commits it, nothing is left behind. */
+export async function withDraft<T>(files: FileStore, work: (draft: FileDraft) => Promise<T>): Promise<T> {
   const draft = await files.createDraft();
   try {
-    return await use(draft);
+    return await work(draft);
   } finally {
     await draft.discard();
   }

@@ -26,7 +26,6 @@ function sharpestBend(samples: Float32Array): number {
 /** A tone that fades in, with a bend of under 0.0001. A cut in it would bend by up to 0.14. */
 const LOW_TONE = signalOf(30, (sec) => 0.2 * Math.min(1, sec * 10) * Math.sin(2 * Math.PI * 107 * sec));
 const CLICK = 0.008;
-const INPUT_CUT_IN = 'The chain fades an effect’s output but not its input, so a delay line repeats the edge';
 
 async function playingRig(inserts = [newSlot('eq')]) {
   const song = await signalSong([{ signal: LOW_TONE, inserts }], { bars: 15 });
@@ -44,31 +43,27 @@ async function playingRig(inserts = [newSlot('eq')]) {
 }
 
 for (const spec of OFFERED) {
-  test(
-    `${spec.name}: no click when a parameter jumps or it is bypassed`,
-    { todo: spec.type === 'delay' && INPUT_CUT_IN },
-    async () => {
-      const slot = newSlot(spec.type, spec.type === 'distortion' ? { drive: 12 } : {});
-      const rig = await playingRig([slot]);
-      for (const [key, param] of Object.entries(spec.params)) {
-        for (const position of [0.8, 0.1, undefined]) {
-          if (position === undefined) rig.engine.releaseParam(targetOf(slot.id, key));
-          else rig.engine.setParam(targetOf(slot.id, key), valueAt(param, position));
-          // At high drive, the corners are the sound.
-          assertBelow(
-            await rig.bendOver(0.171),
-            key === 'drive' ? 3 * CLICK : CLICK,
-            `bend as ${key} goes to ${position}`,
-          );
-        }
+  test(`${spec.name}: no click when a parameter jumps or it is bypassed`, async () => {
+    const slot = newSlot(spec.type, spec.type === 'distortion' ? { drive: 12 } : {});
+    const rig = await playingRig([slot]);
+    for (const [key, param] of Object.entries(spec.params)) {
+      for (const position of [0.8, 0.1, undefined]) {
+        if (position === undefined) rig.engine.releaseParam(targetOf(slot.id, key));
+        else rig.engine.setParam(targetOf(slot.id, key), valueAt(param, position));
+        // At high drive, the corners are the sound.
+        assertBelow(
+          await rig.bendOver(0.171),
+          key === 'drive' ? 3 * CLICK : CLICK,
+          `bend as ${key} goes to ${position}`,
+        );
       }
-      for (const bypass of [true, false]) {
-        rig.edit((draft) => updateSlot(draft, slot.id, { bypass }));
-        assertBelow(await rig.bendOver(0.571), CLICK, `bend as bypass goes ${bypass}`);
-      }
-      rig.close();
-    },
-  );
+    }
+    for (const bypass of [true, false]) {
+      rig.edit((draft) => updateSlot(draft, slot.id, { bypass }));
+      assertBelow(await rig.bendOver(0.571), CLICK, `bend as bypass goes ${bypass}`);
+    }
+    rig.close();
+  });
 
   test(`${spec.name}: random settings give no NaN, lasting denormals or runaway`, async () => {
     const random = seededRandom(spec.type.length * 7919);
@@ -93,7 +88,7 @@ for (const spec of OFFERED) {
   });
 }
 
-test('no click when effects are reordered, removed or added, or a band is killed', { todo: INPUT_CUT_IN }, async () => {
+test('no click when effects are reordered, removed or added, or a band is killed', async () => {
   const slots = [newSlot('pitchShift'), newSlot('filter', { mode: 'highPass', cutoff: 150 }), newSlot('limiter')];
   const rig = await playingRig(slots);
   const edits: Record<string, Recipe> = {
