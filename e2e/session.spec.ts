@@ -120,6 +120,39 @@ test('playback causes no React render', async ({ page, audio }) => {
   expect(await commits()).toBe(before);
 });
 
+/** Runs in the page, as React's DevTools would, and notes each grid cell whose component runs. */
+function watchCellRenders() {
+  const PERFORMED_WORK = 1;
+  const rendered = ((window as any).renderedCells = new Set());
+  function visit(fiber) {
+    const { alternate, flags, memoizedProps: props } = fiber;
+    if (flags & PERFORMED_WORK && props?.emptyStyle) rendered.add(`${props.track}-${props.scene}`);
+    if (fiber.child === alternate?.child) return;
+    for (let child = fiber.child; child; child = child.sibling) visit(child);
+  }
+  const onCommitFiberRoot = (_, root) => visit(root.current);
+  (window as any).__REACT_DEVTOOLS_GLOBAL_HOOK__ = { supportsFiber: true, inject: () => 1, onCommitFiberRoot };
+}
+
+test('a tap on a cell renders only the cells that change', async ({ page }) => {
+  await page.addInitScript(watchCellRenders);
+  const takeRendered = () =>
+    page.evaluate(() => {
+      const { renderedCells } = window as any;
+      const cells = [...renderedCells].sort();
+      renderedCells.clear();
+      return cells;
+    });
+  await openTwoTones(page);
+  expect(await takeRendered()).toHaveLength(256);
+  await cell(page, 0, 0).tap();
+  await expectState(page, 0, 0, 'playing');
+  expect(await takeRendered()).toEqual(['0-0']);
+  await cell(page, 0, 1).tap();
+  await expectState(page, 0, 1, 'playing');
+  expect(await takeRendered()).toEqual(['0-0', '0-1']);
+});
+
 test('a duplicated clip can be undone and redone, and is there after a reload', async ({ page }) => {
   await openTwoTones(page);
   await cell(page, 0, 0).click({ delay: 700 });
