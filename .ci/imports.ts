@@ -1,4 +1,4 @@
-// Every sample, wavetable, bank and scale in the reference files gives its listed result, and then has a preview.
+// Every reference file gives its listed result. A sound then has a preview, and a song survives being exported.
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -6,7 +6,11 @@ import { test } from 'node:test';
 
 import { FILE_FORMATS, importFile } from '@/src/actions/importFiles';
 import { ensurePreview } from '@/src/actions/library/previews';
+import { songMidiFile } from '@/src/actions/midiFiles/exportMidi';
+import { currentProject } from '@/src/actions/projects';
+import { decodeMidi } from '@/src/formats/midi/decodeMidi';
 import { Refusal } from '@/src/music/refusal';
+import type { Note } from '@/src/project/schema';
 import { incomingFileAt } from '@/src/storage/fileStore.node';
 import type { MemoryFileStore } from '@/src/storage/memoryFileStore';
 import { openTestApp } from '@/testing/rig';
@@ -14,8 +18,13 @@ import { openTestApp } from '@/testing/rig';
 const FOLDER = '../shared/files';
 const EXACT = ['channels', 'sampleRate', 'bitDepth', 'frames', 'presets'];
 
+function totalsOf(holders: { notes: Note[] }[]) {
+  const notes = holders.flatMap((holder) => holder.notes);
+  const sum = (key: keyof Note) => notes.reduce((total, note) => total + note[key], 0);
+  return [notes.length, sum('pitch'), sum('velocity')];
+}
+
 for (const expected of JSON.parse(readFileSync(path.join(FOLDER, 'expected.json'), 'utf8'))) {
-  if (expected.kind === 'midi') continue;
   test(expected.file, { skip: !FILE_FORMATS.includes(expected.kind) }, async () => {
     const { app, files } = await openTestApp();
     const as = expected.kind === 'wavetable' ? expected.kind : undefined;
@@ -27,6 +36,13 @@ for (const expected of JSON.parse(readFileSync(path.join(FOLDER, 'expected.json'
       return assert.equal((files as MemoryFileStore).contents.size, 0);
     }
     assert.ok(expected.accept);
+    if (expected.kind === 'midi') {
+      const project = await currentProject(app, result.id);
+      const totals = [expected.notes, expected.pitchSum, expected.velocitySum];
+      assert.deepEqual(totalsOf(project.clips), totals);
+      assert.deepEqual(totalsOf(decodeMidi(songMidiFile(project).bytes, '').parts), totals);
+      return app.close();
+    }
     assert.equal(result.kind, expected.kind);
     const { facts } = result;
     if (expected.accept === true) {

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 
 import { readWav } from '@/e2e/support/audio';
+import { decodeMidi } from '@/src/formats/midi/decodeMidi';
 import { createNodeFileStore } from '@/src/storage/fileStore.node';
 import { openTestApp } from '@/testing/rig';
 import { signalSong, tones } from '@/testing/signalSong';
@@ -30,6 +31,8 @@ test('export writes the chosen bars to a new folder, keeps no copy, and names wh
     [192_000, 16],
   ]);
   assert.deepEqual(await app.files.list('exports'), []);
+  const [midi] = (await run('--midi')).files;
+  assert.equal(decodeMidi(readFileSync(midi), '').parts.length, 2);
   await assert.rejects(run('--bits', '8'), /16, 24 or 32/);
   await assert.rejects(run('--bars', '3-2'), /such as 5-8/);
   await assert.rejects(run('--bars', '9-12'), /nothing in that range/);

@@ -1,4 +1,4 @@
-import { copyFile, mkdir } from 'node:fs/promises';
+import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -6,16 +6,18 @@ import type { App } from '@/src/actions/app';
 import { removeExport } from '@/src/actions/export/exportFolders';
 import { DEFAULT_EXPORT } from '@/src/actions/export/exportPlan';
 import { exportSong } from '@/src/actions/export/exportSong';
+import { songMidiFile } from '@/src/actions/midiFiles/exportMidi';
 import { currentProject } from '@/src/actions/projects';
 import type { BitDepth } from '@/src/audio/audioEngine';
 import { Refusal } from '@/src/music/refusal';
 import { rangeOfBars, type TickRange } from '@/src/project/edits/spans';
 
-const USAGE = 'export PROJECT --out DIR [--stems] [--bits 16|24|32] [--bars A-B] [--no-tail]';
+const USAGE = 'export PROJECT --out DIR [--stems|--midi] [--bits 16|24|32] [--bars A-B] [--no-tail]';
 
 const OPTIONS = {
   out: { type: 'string' },
   stems: { type: 'boolean' },
+  midi: { type: 'boolean' },
   bits: { type: 'string', default: String(DEFAULT_EXPORT.bitDepth) },
   bars: { type: 'string' },
   'no-tail': { type: 'boolean' },
@@ -38,12 +40,21 @@ function rangeOf(text: string, timeSig: string): TickRange {
 export async function exportCommand(app: App, home: string, args: string[]): Promise<{ files: string[] }> {
   const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
   const [projectId, ...extra] = positionals;
-  if (!projectId || extra.length > 0 || !values.out) throw new Refusal(`Usage: ${USAGE}`);
+  if (!projectId || extra.length > 0 || !values.out || (values.midi && values.stems))
+    throw new Refusal(`Usage: ${USAGE}`);
   const project = await currentProject(app, projectId);
+  const range = values.bars === undefined ? undefined : rangeOf(values.bars, project.timeSig);
+  if (values.midi) {
+    const { name, bytes } = songMidiFile(project, range);
+    const file = path.resolve(values.out, name);
+    await mkdir(values.out, { recursive: true });
+    await writeFile(file, bytes);
+    return { files: [file] };
+  }
   const job = await exportSong(app, project, {
     mode: values.stems ? 'stems' : 'master',
     bitDepth: bitDepthOf(values.bits),
-    range: values.bars === undefined ? undefined : rangeOf(values.bars, project.timeSig),
+    range,
     tail: !values['no-tail'],
   });
   try {

@@ -1,5 +1,6 @@
 import { readBankFile } from '@/src/audio/files/bankFiles';
 import { readSampleFile } from '@/src/audio/files/readSampleFile';
+import { looksLikeMidi } from '@/src/formats/midi/chunks';
 import { looksLikeZip } from '@/src/formats/package/zipReader';
 import { riffFormOf } from '@/src/formats/riff';
 import { looksLikeScala } from '@/src/formats/scala';
@@ -14,6 +15,8 @@ import { addRecord } from './library/addRecords';
 import { keepingAudio } from './library/audioHolds';
 import { importPackage } from './library/importPackage';
 import { advance, stepOf, withTransfer, type Progress } from './library/transfers';
+import { readMidiFile } from './midiFiles/importMidi';
+import { importScore } from './midiFiles/importScore';
 import { importTuning } from './synths/importTuning';
 import { importWavetable } from './synths/importWavetable';
 
@@ -66,6 +69,8 @@ const IMPORTERS = {
     return imported(await addRecord(app, { ...newRecordFields(name), kind: 'tuning', cents }), { cents: listedCents });
   },
 
+  midi: async (app, file) => importScore(app, await readMidiFile(file)),
+
   async package(app, file, progress) {
     const { records, project } = await withSource(await file.open(), (source) => importPackage(app, source, progress));
     if (project) return { kind: 'project', ...project };
@@ -85,6 +90,7 @@ async function formatOf(file: IncomingFile): Promise<FileFormat> {
     if (looksLikeZip(head) || /\.groovebox$/i.test(file.name)) return 'package';
     const form = await riffFormOf(source);
     if (form) return form === 'sfbk' ? 'sf2' : 'sample';
+    if (looksLikeMidi(head) || /\.midi?$/i.test(file.name)) return 'midi';
     return looksLikeScala(head) || /\.scl$/i.test(file.name) ? 'tuning' : 'sample';
   });
 }

@@ -11,6 +11,8 @@ import {
 import { gridClipboard } from '@/src/actions/grid/clipboard';
 import { copyScene, deleteScene, duplicateScene, pasteScene, renameScene } from '@/src/actions/grid/scenes';
 import { recolorTrack, renameTrack } from '@/src/actions/grid/tracks';
+import { shareClipMidi } from '@/src/actions/midiFiles/exportMidi';
+import { pickMidiClip } from '@/src/actions/midiFiles/importMidi';
 import { appendScene } from '@/src/actions/song/regions';
 import { askSwatch, showMenu, type MenuItem } from '@/src/components/controls';
 import { presetMenu } from '@/src/components/presets/presetMenu';
@@ -37,10 +39,11 @@ export function showCellMenu(app: App, cell: Cell): void {
   const paste: MenuItem[] = gridClipboard(app).clip
     ? [{ label: 'Paste', icon: 'paste', onPress: () => pasteClip(app, cell) }]
     : [];
+  const importMidi: MenuItem = { label: 'Import MIDI', icon: 'import', onPress: () => pickMidiClip(app, cell) };
   if (!clip) {
     return showMenu({
       title: `${trackAt(project, cell.track).name} · ${patternAt(project, cell.scene).name}`,
-      items: [{ label: 'New clip', icon: 'add', onPress: () => startClip(app, cell) }, ...paste],
+      items: [{ label: 'New clip', icon: 'add', onPress: () => startClip(app, cell) }, ...paste, importMidi],
     });
   }
   showMenu({
@@ -52,6 +55,8 @@ export function showCellMenu(app: App, cell: Cell): void {
       { label: 'Copy', icon: 'copy', onPress: () => copyClip(app, cell) },
       ...paste,
       { label: 'Duplicate', icon: 'duplicate', onPress: () => duplicateClip(app, cell) },
+      importMidi,
+      { label: 'Export MIDI', icon: 'export', onPress: () => shareClipMidi(app, clip) },
       { label: 'Delete', icon: 'delete', destructive: true, onPress: () => deleteClip(app, cell) },
     ],
   });

@@ -1,4 +1,5 @@
 import { setLearning } from '@/src/actions/midi/mappings';
+import { shareSongMidi } from '@/src/actions/midiFiles/exportMidi';
 import { renameProject } from '@/src/actions/projects';
 import type { MenuItem } from '@/src/components/controls';
 import { useCaptureMenu } from '@/src/components/recording/useCaptureMenu';
@@ -15,6 +16,7 @@ export function useProjectMenu(): MenuItem[] {
   const name = useProject((project) => project.name);
   const captureMenu = useCaptureMenu();
   return [
+    { label: 'Export song as MIDI', icon: 'export', onPress: () => shareSongMidi(app) },
     ...captureMenu,
     { label: 'MIDI learn', icon: 'knob', onPress: () => setLearning(app, true) },
     { ...renameItem('Rename project', name, (renamed) => renameProject(app, id, renamed)), label: 'Rename project' },
