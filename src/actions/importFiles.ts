@@ -4,6 +4,7 @@ import { looksLikeMidi } from '@/src/formats/midi/chunks';
 import { looksLikeZip } from '@/src/formats/package/zipReader';
 import { riffFormOf } from '@/src/formats/riff';
 import { looksLikeScala } from '@/src/formats/scala';
+import { looksLikeJson } from '@/src/formats/stepPattern';
 import { counted } from '@/src/library/entries';
 import { newRecordFields, newSample, type LibraryRecord } from '@/src/library/records';
 import { Cancelled, Refusal } from '@/src/music/refusal';
@@ -15,8 +16,8 @@ import { addRecord } from './library/addRecords';
 import { keepingAudio } from './library/audioHolds';
 import { importPackage } from './library/importPackage';
 import { advance, stepOf, withTransfer, type Progress } from './library/transfers';
-import { readMidiFile } from './midiFiles/importMidi';
 import { importScore } from './midiFiles/importScore';
+import { readScore } from './midiFiles/readScore';
 import { importTuning } from './synths/importTuning';
 import { importWavetable } from './synths/importWavetable';
 
@@ -69,7 +70,9 @@ const IMPORTERS = {
     return imported(await addRecord(app, { ...newRecordFields(name), kind: 'tuning', cents }), { cents: listedCents });
   },
 
-  midi: async (app, file) => importScore(app, await readMidiFile(file)),
+  midi: async (app, file) => importScore(app, await readScore(file, 'midi')),
+
+  legacy: async (app, file) => importScore(app, await readScore(file, 'legacy')),
 
   async package(app, file, progress) {
     const { records, project } = await withSource(await file.open(), (source) => importPackage(app, source, progress));
@@ -91,6 +94,7 @@ async function formatOf(file: IncomingFile): Promise<FileFormat> {
     const form = await riffFormOf(source);
     if (form) return form === 'sfbk' ? 'sf2' : 'sample';
     if (looksLikeMidi(head) || /\.midi?$/i.test(file.name)) return 'midi';
+    if (looksLikeJson(head) || /\.json$/i.test(file.name)) return 'legacy';
     return looksLikeScala(head) || /\.scl$/i.test(file.name) ? 'tuning' : 'sample';
   });
 }

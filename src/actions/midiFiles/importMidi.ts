@@ -1,27 +1,19 @@
-import { decodeMidi } from '@/src/formats/midi/decodeMidi';
-import { barsOfScore, struckBars, type DecodedScore } from '@/src/formats/score';
+import { barsOfScore, struckBars } from '@/src/formats/score';
 import { LIMITS } from '@/src/music/limits';
 import { Cancelled, Refusal } from '@/src/music/refusal';
 import { fillCell, type Cell } from '@/src/project/edits/grid';
 import { clipAt } from '@/src/project/lookup';
 import { asName } from '@/src/project/schema';
 import type { IncomingFile } from '@/src/storage/fileStore';
-import { withSource } from '@/src/storage/wholeFiles';
 
 import type { App } from '../app';
 import { editGrid } from '../grid/editGrid';
-
-export async function readMidiFile(file: IncomingFile): Promise<DecodedScore> {
-  return withSource(await file.open(), async (source) => {
-    if (source.size > LIMITS.midiFileBytes) throw new Refusal('A MIDI file can be at most 8 MB');
-    return decodeMidi(await source.read(0, source.size), file.name.replace(/\.[^.]*$/, ''));
-  });
-}
+import { readScore } from './readScore';
 
 /** One undo step. A clip that is there already takes the new notes, and keeps its name and its places in the song. */
 export async function importMidiClip(app: App, cell: Cell, file: IncomingFile): Promise<void> {
   const projectId = app.document.project.id;
-  const score = await readMidiFile(file);
+  const score = await readScore(file, 'midi');
   const { project } = app.document;
   if (project.id !== projectId) throw new Cancelled();
   const advice = 'Import this file from Projects instead.';
