@@ -8,7 +8,7 @@ export const PERFORMANCE_COMMANDS = {
   start: { song: 'bool', fromTick: 'i32', endTick: 'i32', countInTicks: 'i32' },
   stop: {},
   silence: {},
-  /** Moves the song at the next bar line. */
+  /** Moves the song at the next bar line. If the grid was playing, the song takes over there. */
   seek: { tick: 'i32' },
   /** Hands tracks back to the song at the next launch boundary. */
   backToSong: {},
