@@ -16,6 +16,7 @@ import type { DeckIndex, EngineStatus } from './status';
 import { IDLE_STATUS, readEvents, readStatus } from './telemetry';
 
 const START_GRID: Command = { op: 'start', song: false, fromTick: 0, endTick: 0, countInTicks: 0 };
+const EMPTY_DECK_B: Command = { op: 'launchPattern', deck: 1, scene: -1 };
 
 /** The real engine, on any host. */
 export class HostedEngine implements AudioEngine {
@@ -49,6 +50,7 @@ export class HostedEngine implements AudioEngine {
         { op: 'stop' },
         { op: 'silence' },
         { op: 'launchPattern', deck: 0, scene: 0 },
+        ...(this.mirror.hasDeckB ? [EMPTY_DECK_B] : []),
         ...released.map((track): Command => ({ op: 'bend', track, semitones: 0 })),
       ]);
     }

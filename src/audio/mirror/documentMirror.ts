@@ -17,13 +17,13 @@ export class DocumentMirror {
   readonly nodes = new NodeMirror();
   readonly clips = new ClipMirror();
   project: Project | null = null;
+  hasDeckB = false;
 
   private readonly lanes = new LaneMirror();
   private readonly wiring = new LatestCommands();
   private readonly timelines = [new LatestCommands(), new LatestCommands()] as const;
   private readonly data: NodeDataMirror;
   private unavailable: readonly string[] = [];
-  private hasDeckB = false;
 
   constructor(
     private readonly sender: CommandSender,
