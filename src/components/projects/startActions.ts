@@ -1,5 +1,6 @@
 import type { App } from '@/src/actions/app';
 import { pickAndImport } from '@/src/actions/importFiles';
+import { demoProject } from '@/src/actions/library/demo';
 import { starterProject } from '@/src/actions/library/starter';
 import { addProject } from '@/src/actions/projects';
 import type { MenuItem } from '@/src/components/controls';
@@ -7,6 +8,10 @@ import { showProject } from '@/src/components/shell/navigation';
 
 export async function startProject(app: App): Promise<void> {
   showProject((await addProject(app, await starterProject(app, 'New project'))).id);
+}
+
+async function openDemo(app: App): Promise<void> {
+  showProject((await addProject(app, await demoProject(app))).id);
 }
 
 async function importProjects(app: App): Promise<void> {
@@ -19,5 +24,6 @@ export function startActions(app: App): MenuItem[] {
   return [
     { label: 'New project', icon: 'add', onPress: () => startProject(app) },
     { label: 'Import MIDI / legacy pattern', icon: 'import', onPress: () => importProjects(app) },
+    { label: 'Open demo set', icon: 'play', onPress: () => openDemo(app) },
   ];
 }

@@ -1,38 +1,15 @@
-import { FIRST_PAD_NOTE, PAD_ROLES } from '@/src/music/limits';
-import { TICKS_PER_SIXTEENTH } from '@/src/music/time';
-import type { Note } from '@/src/project/schema';
-
-import type { PadRole } from './drumStyles';
+import { barsOf, drumNotes, playedNotes, type DrumLines } from './notation';
 import type { FactoryPattern, FactoryPatternRow } from './types';
 
-const STEPS_PER_BAR = 16;
-const VELOCITIES: Record<string, number> = { X: 118, x: 96, o: 58 };
-const CHORDS: Record<string, number[]> = { m: [0, 3, 7, 10], M: [0, 4, 7, 11], d: [0, 4, 7, 10] };
-
-function note(pitch: number, step: number, steps: number, velocity: number): Note {
-  return { pitch, startTick: step * TICKS_PER_SIXTEENTH, lengthTick: steps * TICKS_PER_SIXTEENTH - 30, velocity };
+function drums(kit: string, lines: DrumLines): FactoryPatternRow {
+  return { track: 0, name: 'Drums', preset: `drums-${kit}`, lengthBars: 1, notes: drumNotes(lines) };
 }
 
-/** One bar, with a character for each sixteenth: accented, plain, ghost or a rest. */
-function drums(kit: string, lines: Partial<Record<PadRole, string>>): FactoryPatternRow {
-  const notes = PAD_ROLES.flatMap((role, pad) =>
-    [...(lines[role] ?? '')].flatMap((mark, step) =>
-      mark === '.' ? [] : note(FIRST_PAD_NOTE + pad, step, 1, VELOCITIES[mark]!),
-    ),
-  );
-  return { track: 0, name: 'Drums', preset: `drums-${kit}`, lengthBars: 1, notes };
-}
-
-/** Words such as `4:60m:2`: the sixteenth, the pitch with an optional seventh chord, and the length. */
 const part =
   (track: number, name: string, sends: [number, number]) =>
   (preset: string, text: string): FactoryPatternRow => {
-    const notes = text.split(' ').flatMap((word) => {
-      const [, step, pitch, chord = '', steps = 1] = /^(\d+):(\d+)([mMd]?)(?::(\d+))?$/.exec(word)!;
-      return (CHORDS[chord] ?? [0]).map((interval) => note(Number(pitch) + interval, Number(step), Number(steps), 96));
-    });
-    const lengthBars = Math.floor(notes.at(-1)!.startTick / TICKS_PER_SIXTEENTH / STEPS_PER_BAR) + 1;
-    return { track, name, preset, lengthBars, notes, sends };
+    const notes = playedNotes(text);
+    return { track, name, preset, lengthBars: barsOf(notes), notes, sends };
   };
 const bass = part(1, 'Bass', [0, 0]);
 const keys = part(2, 'Keys', [0.2, 0.08]);
