@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { useColors } from '@/src/hooks/useColors';
 import { useSize } from '@/src/hooks/useSize';
@@ -40,6 +40,8 @@ export interface SliderProps extends DragCallbacks {
   testID?: string;
 }
 
+type Finger = Record<'absoluteX' | 'absoluteY', number>;
+
 const THUMB = 28;
 const KEY_STEP = 0.02;
 const asPercent = (value: number) => `${Math.round(value * 100)}%`;
@@ -67,14 +69,23 @@ export function Slider(props: SliderProps) {
   const text = useLiveLabel(position, value, format);
   const snap = (to: number) => clamp(step ? Math.round(to / step) * step : to, 0, 1);
 
+  // Measured from the first touch: a pan's own translation leaves out the move that starts it, most of a quick flick.
+  const touchedAt = useSharedValue(0);
+  const along = ({ absoluteX, absoluteY }: Finger) => (vertical ? -absoluteY : absoluteX);
+  function followFinger(finger: Finger) {
+    const to = snap(draggedValue(drag.start, along(finger) - touchedAt.get(), travel, detents));
+    if (move(to) && detents?.includes(to)) haptics.detent();
+  }
+
   const pan = Gesture.Pan()
     .runOnJS(true)
     .enabled(!disabled)
-    .onStart(() => begin(position.get()))
-    .onUpdate(({ translationX, translationY }) => {
-      const to = snap(draggedValue(drag.start, vertical ? -translationY : translationX, travel, detents));
-      if (move(to) && detents?.includes(to)) haptics.detent();
+    .onBegin((finger) => touchedAt.set(along(finger)))
+    .onStart((finger) => {
+      begin(position.get());
+      followFinger(finger);
     })
+    .onUpdate(followFinger)
     .onFinalize(end);
   // A swipe across the track is left to the list around it.
   if (vertical) pan.activeOffsetY([-2, 2]).failOffsetX([-10, 10]);
