@@ -1,4 +1,4 @@
-import type { PointerEvent } from 'react';
+import type { PointerEvent, TouchEvent } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import type { TouchSurfaceProps } from './TouchSurface';
@@ -27,6 +27,8 @@ export function TouchSurface({
     onPointerMove: (event: PointerEvent) => isDown(event) && onFingerMove?.(...placeOf(event)),
     onPointerUp: (event: PointerEvent) => isDown(event) && onFingerUp(event.pointerId, false),
     onPointerCancel: (event: PointerEvent) => onFingerUp(event.pointerId, true),
+    // The click that follows a touch would land on whatever the tap opened, and close it or pick from it.
+    onTouchEnd: (event: TouchEvent) => event.cancelable && event.preventDefault(),
     onContextMenu: (event: PointerEvent) => event.preventDefault(),
   };
   return (
