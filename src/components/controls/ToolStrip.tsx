@@ -36,7 +36,7 @@ export function ToolButton({
       selected={selected}
       disabled={tool.disabled}
       onPress={onPress}
-      className={`h-12 min-w-14 max-w-24 grow items-center justify-center gap-0.5 rounded-tool px-1.5 ${selected ? 'bg-wash' : ''}`}
+      className={`h-12 min-w-12 max-w-24 grow items-center justify-center gap-0.5 rounded-tool px-1 ${selected ? 'bg-wash' : ''}`}
     >
       <Icon name={tool.icon} tone={selected || tool.applied ? 'accent' : 'ink'} />
       <Label variant="tool" tone={selected ? 'accent' : 'muted'} numberOfLines={1}>
@@ -52,7 +52,7 @@ export function ToolStrip<Id extends string>({ tools, selected, onSelect }: Tool
       horizontal
       showsHorizontalScrollIndicator={false}
       style={{ height: 56, flexGrow: 0, flexShrink: 0 }}
-      contentContainerClassName="grow items-center justify-center gap-1 px-2"
+      contentContainerClassName="grow items-center justify-center gap-0.5 px-1.5"
     >
       {tools.map((tool) => (
         <ToolButton key={tool.id} tool={tool} selected={tool.id === selected} onPress={() => onSelect(tool.id)} />

@@ -99,10 +99,11 @@ function VelocityPanel({ editing }: PanelProps) {
   const velocityAt = (position: number) => Math.round(1 + position * (HIGHEST_VELOCITY - 1));
   const changed = (position: number) => selected.map((note) => withVelocity(note, velocityAt(position)));
   return (
-    <View className="pl-4">
+    <View className="pl-4 pr-2 pt-1">
       <Slider
         label={selected.length > 0 ? 'Selected' : 'New notes'}
         accessibilityLabel="Velocity"
+        layout="stacked"
         value={((selected[0]?.velocity ?? next) - 1) / (HIGHEST_VELOCITY - 1)}
         format={(position) => String(velocityAt(position))}
         onMove={(position) =>

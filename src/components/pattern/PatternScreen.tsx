@@ -123,7 +123,9 @@ function PatternEditor({ clip, track, isSteps, onSwitchView }: PatternEditorProp
           followsPlayhead={isRecording}
         />
         {mode === 'play' && (
-          <View className={`justify-center p-1.5 ${short ? 'w-1/2' : isSteps ? 'h-56' : ''}`}>
+          <View
+            className={`justify-center border-hairline p-1.5 ${short ? 'w-1/2 border-l' : isSteps ? 'h-56 border-t' : 'border-t'}`}
+          >
             <Instrument editing={editing} />
           </View>
         )}

@@ -13,7 +13,8 @@ export function rowTitle(row: RowContent): string {
 
 function spokenTitle(row: RowContent): string {
   if (row.kind !== 'automation') return `${rowTitle(row)} lane`;
-  return `${row.param.owner.title} · ${rowTitle(row)} automation, ${row.lane.points.length} points`;
+  const count = row.lane.points.length;
+  return `${row.param.owner.title} · ${rowTitle(row)} automation, ${count} ${count === 1 ? 'point' : 'points'}`;
 }
 
 interface RowTitlesProps {

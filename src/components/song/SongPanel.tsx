@@ -46,7 +46,7 @@ export function SongPanel({ editing, project, onExport }: SongPanelProps) {
     const change = (bars: Bars) => run(putRegion, 'Move clip', { ...region, ...bars });
     return <BarFields bars={region} decimals={2} leading={deselect} onChange={change} />;
   }
-  if (!point || !row || !chosen) return <PanelHint>Tap the ruler to seek, or drag along it to select bars.</PanelHint>;
+  if (!point || !row || !chosen) return <PanelHint>Tap the ruler to seek. Drag it to select bars.</PanelHint>;
   const { spec } = row.param;
   return (
     <View className="flex-row items-center gap-2 pl-4">
