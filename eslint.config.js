@@ -53,4 +53,6 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.ts', '**/*.tsx'], ignores: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  // fast-check is meant to be used through its default export.
+  { files: TESTS, rules: { 'import/no-named-as-default-member': 'off' } },
 ]);

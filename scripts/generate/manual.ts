@@ -11,7 +11,7 @@ import { filesUnder, ROOT } from '../paths';
 const OUTPUT = 'src/components/manual/generated/pages.json';
 
 /** Every other page of docs/ is in the manual. */
-const FOR_DEVELOPERS = ['architecture.md', 'platforms.md', 'performance.md', 'extending.md', 'cli.md', 'testing.md'];
+const FOR_DEVELOPERS = ['architecture.md', 'platforms.md', 'performance.md', 'command-line.md'];
 const FIRST_PAGES = ['playing.md'];
 
 function readPage(file: string): ManualPage {
