@@ -4,15 +4,18 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { decodeMidi } from '@/src/formats/midi/decodeMidi';
+import { encodeMidi } from '@/src/formats/midi/encodeMidi';
 import { scoreOfSong } from '@/src/formats/projectScores';
 import { Refusal } from '@/src/music/refusal';
 import { bareProject, newClip } from '@/src/project/create';
 import { clipAt } from '@/src/project/lookup';
 import { sourceOfBytes } from '@/src/storage/wholeFiles';
+import { peak } from '@/testing/measure';
 import { openTestApp } from '@/testing/rig';
 
 import { importFile } from '../importFiles';
-import { currentProject } from '../projects';
+import { currentProject, openProject } from '../projects';
+import { launchScene } from '../transport';
 import { clipMidiFile, songMidiFile } from './exportMidi';
 import { importMidiClip } from './importMidi';
 
@@ -109,4 +112,21 @@ test('importing into a clip keeps its identity and the silence at the end of the
   await importMidiClip(app, { track: 0, scene: 0 }, incoming(clipMidiFile(source, source.clips[0])));
   assert.deepEqual(clipAt(app.document.project, 0, 0), { ...before, lengthBars: 4, notes: [noteAt(480)] });
   app.close();
+});
+
+test('a General MIDI drum outside the pads keeps its pitch, and sounds on the fitting pad', async () => {
+  async function heard(pitch) {
+    const parts = [{ name: '', isDrums: true, notes: [{ ...noteAt(0), pitch }] }];
+    const bytes = encodeMidi({ name: 'Beat', tempo: 120, timeSig: '4/4', swing: 0, endTick: BAR, parts });
+    const { app, play } = await openTestApp();
+    await openProject(app, (await importFile(app, incoming({ name: 'beat.mid', bytes }))).id);
+    assert.equal(app.document.project.clips[0].notes[0].pitch, pitch);
+    launchScene(app, 0);
+    const { left } = await play(0.2);
+    app.close();
+    return left;
+  }
+  const [outside, kick] = [await heard(35), await heard(36)];
+  assert.ok(peak(outside) > 0.02);
+  assert.deepEqual(outside, kick);
 });
