@@ -99,5 +99,6 @@ test('a tried set is gone after leaving the Browser, and a locked pad survives a
   await expect(page.getByTestId('preset-bar-layer')).toContainText('Iron Kit');
   await expect(page.getByTestId('drum-set')).toBeVisible();
   await expect(page.getByText('Snare tone')).toHaveCount(0);
+  await expect(page.getByTestId('pad-0')).toHaveAccessibleName('Pad 1, Kick tone, locked');
   await expectPitch(page, audio, 220);
 });
