@@ -115,3 +115,13 @@ test('a finger adds, drags and deletes an automation point', async ({ page }) =>
   await button(page, 'Delete').tap();
   await expect(title).toHaveAttribute('aria-label', /1 point$/);
 });
+
+test('a note stays in view when the phone is turned', async ({ page }) => {
+  const project = projectWithEmptyClip(1);
+  project.clips[0].notes = [{ pitch: 60, startTick: 0, lengthTick: 960, velocity: 100 }];
+  await open(page, project, `clip/${project.clips[0].id}`);
+  const note = page.getByTestId('note-60-0');
+  await expect(note).toBeInViewport({ ratio: 0.9 });
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(note).toBeInViewport({ ratio: 0.9 });
+});

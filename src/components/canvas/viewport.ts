@@ -40,10 +40,13 @@ export class Viewport {
 
   resize(width: number, height: number, plan: ViewportPlan): void {
     const isFirst = this.time.size === 0;
+    // Turning the phone or opening a panel keeps the notes in view. A view at the top stays there.
+    const middleRow = this.rows.offset > 0 ? this.rows.at(this.rows.size / 2) : 0;
     this.change(() => {
       Object.assign(this.time, { size: width, limits: plan.time });
       Object.assign(this.rows, { size: height, limits: plan.rows });
       if (isFirst) plan.frame(this);
+      else this.rows.place(middleRow, height / 2);
       this.time.zoom(1, 0);
       this.rows.zoom(1, 0);
     });
