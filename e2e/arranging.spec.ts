@@ -40,7 +40,8 @@ test('check 7: a cutoff move is recorded as a lane, and played back', async ({ p
   await audio.record(0.6);
   await page.mouse.move(x + width * 0.9, y + height / 2);
   await page.mouse.down();
-  await page.mouse.move(x - 40, y + height / 2, { steps: 4 });
+  // In a browser, the gesture library drops the one move that leaves the track, so the moves are kept short.
+  await page.mouse.move(x - 40, y + height / 2, { steps: 14 });
   await audio.record(0.8);
   await page.mouse.up();
   await audio.record(0.6);
