@@ -1,13 +1,12 @@
 import type { App } from '@/src/actions/app';
 import { pickAndImport } from '@/src/actions/importFiles';
 import { demoProject } from '@/src/actions/library/demo';
-import { starterProject } from '@/src/actions/library/starter';
-import { addProject } from '@/src/actions/projects';
+import { addProject, createProject } from '@/src/actions/projects';
 import type { MenuItem } from '@/src/components/controls';
 import { showProject } from '@/src/components/shell/navigation';
 
 export async function startProject(app: App): Promise<void> {
-  showProject((await addProject(app, await starterProject(app, 'New project'))).id);
+  showProject((await createProject(app)).id);
 }
 
 async function openDemo(app: App): Promise<void> {
