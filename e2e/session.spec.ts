@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { bareProject, newClip, newLayer } from '@/src/project/create';
 
 import { expect, test, type Audio } from './support';
+import { storeProject } from './support/storedProject';
 
 const BAR_SEC = 2;
 const [LOW, HIGH] = [
@@ -15,20 +16,6 @@ const button = (page: Page, name: string) => page.getByRole('button', { name, ex
 const cell = (page: Page, track: number, scene: number) => page.getByTestId(`cell-${track}-${scene}`);
 const expectState = (page: Page, track: number, scene: number, state: string) =>
   expect(cell(page, track, scene)).toHaveAttribute('aria-label', new RegExp(`${state}$`));
-
-async function storeProject(page: Page, id: string, content: string) {
-  await page.goto('/');
-  await page.evaluate(
-    async ([name, text]) => {
-      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('projects', { create: true });
-      const file = await (await folder.getFileHandle(name, { create: true })).createWritable();
-      await file.write(text);
-      await file.close();
-    },
-    [`${id}.json`, content],
-  );
-  await page.reload();
-}
 
 /** Two tracks, each with a low held note in its first scene and a high one in its second. */
 async function openTwoTones(page: Page) {

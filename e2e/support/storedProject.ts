@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { Project } from '@/src/project/schema';
 
-/** Puts a project in the browser's storage, and opens it from the list. */
-export async function openStoredProject(page: Page, project: Project): Promise<void> {
+/** Writes any text as a project's file, and reloads so that the list shows it. */
+export async function storeProject(page: Page, id: string, content: string) {
   await page.goto('/');
   await page.evaluate(
     async ([name, text]) => {
@@ -12,9 +12,14 @@ export async function openStoredProject(page: Page, project: Project): Promise<v
       await file.write(text);
       await file.close();
     },
-    [`${project.id}.json`, JSON.stringify(project)],
+    [`${id}.json`, content],
   );
   await page.reload();
+}
+
+/** Puts a project in the browser's storage, and opens it from the list. */
+export async function openStoredProject(page: Page, project: Project): Promise<void> {
+  await storeProject(page, project.id, JSON.stringify(project));
   await page.getByTestId('project-row').tap();
   await page.getByTestId('cell-0-0').waitFor();
 }
